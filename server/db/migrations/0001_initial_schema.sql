@@ -349,12 +349,15 @@ ALTER TABLE "tasks" ADD CONSTRAINT "tasks_assignee_id_users_id_fk" FOREIGN KEY (
 CREATE INDEX "codes_owner" ON "codes" USING btree ("owner_id");--> statement-breakpoint
 CREATE INDEX "codes_changes" ON "codes" USING btree ("warehouse_id","changed_xid","key");--> statement-breakpoint
 CREATE INDEX "counts_newest" ON "counts" USING btree ("warehouse_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "counts_search" ON "counts" USING gin ("ref" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "counts_status" ON "counts" USING btree ("warehouse_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "freezes_count" ON "freezes" USING btree ("count_id");--> statement-breakpoint
 CREATE INDEX "freezes_clock" ON "freezes" USING btree ("warehouse_id","clock");--> statement-breakpoint
 CREATE INDEX "freezes_active_location" ON "freezes" USING btree ("location_id","item_id") WHERE "freezes"."active";--> statement-breakpoint
 CREATE INDEX "freezes_active_warehouse" ON "freezes" USING btree ("warehouse_id") WHERE "freezes"."active";--> statement-breakpoint
 CREATE INDEX "discrepancies_newest" ON "discrepancies" USING btree ("warehouse_id","resolved","created_at","id");--> statement-breakpoint
+CREATE INDEX "discrepancies_all" ON "discrepancies" USING btree ("warehouse_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "discrepancies_type" ON "discrepancies" USING btree ("warehouse_id","type","created_at","id");--> statement-breakpoint
 CREATE INDEX "discrepancies_task" ON "discrepancies" USING btree ("task_id","type");--> statement-breakpoint
 CREATE INDEX "discrepancies_open_item" ON "discrepancies" USING btree ("item_id","location_id") WHERE not "discrepancies"."resolved";--> statement-breakpoint
 CREATE INDEX "couriers_name" ON "couriers" USING btree ("warehouse_id","name");--> statement-breakpoint
@@ -378,6 +381,7 @@ CREATE INDEX "sales_orders_status" ON "sales_orders" USING btree ("warehouse_id"
 CREATE INDEX "sales_orders_search" ON "sales_orders" USING gin ("ref" gin_trgm_ops,"customer_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "memberships_user" ON "memberships" USING btree ("user_id","created_at");--> statement-breakpoint
 CREATE INDEX "handovers_newest" ON "handovers" USING btree ("warehouse_id","handed_over_at","id");--> statement-breakpoint
+CREATE INDEX "handovers_search" ON "handovers" USING gin ("receiver_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "shipments_newest" ON "shipments" USING btree ("warehouse_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "shipments_handover" ON "shipments" USING btree ("handover_id");--> statement-breakpoint
 CREATE INDEX "movements_warehouse" ON "movements" USING btree ("warehouse_id","id");--> statement-breakpoint
@@ -387,6 +391,7 @@ CREATE UNIQUE INDEX "stock_item_location" ON "stock" USING btree ("item_id","loc
 CREATE INDEX "stock_location" ON "stock" USING btree ("location_id");--> statement-breakpoint
 CREATE INDEX "stock_warehouse" ON "stock" USING btree ("warehouse_id","id");--> statement-breakpoint
 CREATE INDEX "scan_events_time" ON "scan_events" USING btree ("warehouse_id","at");--> statement-breakpoint
+CREATE INDEX "tasks_listing" ON "tasks" USING btree ("warehouse_id",coalesce("finished_at", 'infinity') desc);--> statement-breakpoint
 CREATE INDEX "tasks_source" ON "tasks" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "tasks_status" ON "tasks" USING btree ("warehouse_id","status","priority","created_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id","status","finished_at");--> statement-breakpoint

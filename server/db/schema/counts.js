@@ -11,7 +11,13 @@ import {
   text,
   uuid,
 } from 'drizzle-orm/pg-core';
-import { defineCreatedAt, defineId, defineQuantity, defineTimestamp } from './columns.js';
+import {
+  defineCreatedAt,
+  defineId,
+  defineQuantity,
+  defineSearchIndex,
+  defineTimestamp,
+} from './columns.js';
 import { defineItemId, defineLocationId } from './masterData.js';
 import { defineUserId, defineWarehouseId } from './people.js';
 import { defineTaskId } from './tasks.js';
@@ -38,6 +44,7 @@ export const counts = pgTable(
   },
   table => [
     index('counts_newest').on(table.warehouseId, table.createdAt, table.id),
+    defineSearchIndex('counts_search', [table.ref]),
     index('counts_status').on(table.warehouseId, table.status, table.createdAt, table.id),
   ],
 );

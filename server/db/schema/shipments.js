@@ -1,6 +1,12 @@
 import { SHIPMENT_STATUSES } from '@shelfhand/domain/vocabulary.js';
 import { index, integer, pgEnum, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
-import { defineCreatedAt, defineId, defineQuantity, defineTimestamp } from './columns.js';
+import {
+  defineCreatedAt,
+  defineId,
+  defineQuantity,
+  defineSearchIndex,
+  defineTimestamp,
+} from './columns.js';
 import { couriers } from './masterData.js';
 import { salesOrders } from './orders.js';
 import { defineUserId, defineWarehouseId } from './people.js';
@@ -21,7 +27,10 @@ export const handovers = pgTable(
     handedOverAt: defineCreatedAt(),
     deviceTime: defineTimestamp(),
   },
-  table => [index('handovers_newest').on(table.warehouseId, table.handedOverAt, table.id)],
+  table => [
+    index('handovers_newest').on(table.warehouseId, table.handedOverAt, table.id),
+    defineSearchIndex('handovers_search', [table.receiverName]),
+  ],
 );
 
 export const shipments = pgTable(

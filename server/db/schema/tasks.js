@@ -67,6 +67,10 @@ export const tasks = pgTable(
     finishedAt: defineTimestamp(),
   },
   table => [
+    index('tasks_listing').on(
+      table.warehouseId,
+      sql`coalesce(${table.finishedAt}, 'infinity') desc`,
+    ),
     index('tasks_source').on(table.sourceId),
     index('tasks_status').on(
       table.warehouseId,
