@@ -1,0 +1,97 @@
+import { and, eq, inArray } from 'drizzle-orm';
+import { selectMemberName } from '../db/relatedRows.js';
+import { counts, discrepancies, items, locations, tasks } from '../db/schema/index.js';
+import { matchSearch } from '../db/search.js';
+import { createNotFoundError } from '../http/errors.js';
+import { fetchPage } from '../http/paging.js';
+
+const NEWEST_FIRST = [
+  [discrepancies.createdAt, 'desc'],
+  [discrepancies.id, 'desc'],
+];
+
+/** A union, so that each table's own search index is used. */
+function matchDiscrepancySearch(db, text) {
+  const selectIdsBy = (table, foreignKey, columns) =>
+    db
+      .select({ id: discrepancies.id })
+      .from(discrepancies)
+      .innerJoin(table, eq(table.id, foreignKey))
+      .where(matchSearch(text, columns));
+  const byTask = selectIdsBy(tasks, discrepancies.taskId, [tasks.ref, tasks.partyName]);
+  const byItem = selectIdsBy(items, discrepancies.itemId, [items.sku, items.name]);
+  return inArray(discrepancies.id, byTask.unionAll(byItem));
+}
+
+function getDiscrepancyFields(warehouseId) {
+  return {
+    id: discrepancies.id,
+    warehouseId: discrepancies.warehouseId,
+    type: discrepancies.type,
+    taskId: discrepancies.taskId,
+    taskType: tasks.type,
+    sourceId: tasks.sourceId,
+    ref: tasks.ref,
+    partyName: tasks.partyName,
+    lineId: discrepancies.lineId,
+    itemId: discrepancies.itemId,
+    sku: items.sku,
+    name: items.name,
+    unit: items.unit,
+    locationId: discrepancies.locationId,
+    locationCode: locations.code,
+    qty: discrepancies.qty,
+    reason: discrepancies.reason,
+    details: discrepancies.details,
+    reportedBy: discrepancies.reportedBy,
+    reportedByName: selectMemberName(warehouseId, discrepancies.reportedBy),
+    createdAt: discrepancies.createdAt,
+    resolved: discrepancies.resolved,
+    note: discrepancies.note,
+    resolvedByName: selectMemberName(warehouseId, discrepancies.resolvedBy),
+    resolvedAt: discrepancies.resolvedAt,
+  };
+}
+
+export function listDiscrepancies(db, { warehouseId }, query) {
+  return fetchPage(query, NEWEST_FIRST, page =>
+    db
+      .select({ ...getDiscrepancyFields(warehouseId), cursor: page.cursor })
+      .from(discrepancies)
+      .innerJoin(tasks, eq(tasks.id, discrepancies.taskId))
+      .leftJoin(items, eq(items.id, discrepancies.itemId))
+      .leftJoin(locations, eq(locations.id, discrepancies.locationId))
+      .where(
+        and(
+          eq(discrepancies.warehouseId, warehouseId),
+          query.id && eq(discrepancies.id, query.id),
+          query.type && eq(discrepancies.type, query.type),
+          query.taskId && eq(discrepancies.taskId, query.taskId),
+          query.resolved === undefined ? undefined : eq(discrepancies.resolved, query.resolved),
+          query.q ? matchDiscrepancySearch(db, query.q) : undefined,
+          page.condition,
+        ),
+      ),
+  );
+}
+
+export async function getDiscrepancy(db, actor, discrepancyId) {
+  const { data } = await listDiscrepancies(db, actor, { id: discrepancyId });
+  const [discrepancy] = data;
+  if (!discrepancy) {
+    throw createNotFoundError('discrepancy');
+  }
+  return discrepancy;
+}
+
+/** Counts what waits for a supervisor's decision. */
+export async function countPendingDecisions(db, { warehouseId }) {
+  const [openCount, reviewCount] = await Promise.all([
+    db.$count(
+      discrepancies,
+      and(eq(discrepancies.warehouseId, warehouseId), eq(discrepancies.resolved, false)),
+    ),
+    db.$count(counts, and(eq(counts.warehouseId, warehouseId), eq(counts.status, 'review'))),
+  ]);
+  return { openCount, reviewCount };
+}

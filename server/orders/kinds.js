@@ -1,0 +1,30 @@
+// Purchase and sales orders are listed, created and edited by the same code. These are the differences.
+import { purchaseOrderSchema, salesOrderSchema } from '@shelfhand/domain/schemas/orders.js';
+import {
+  purchaseOrderLines,
+  purchaseOrders,
+  salesOrderLines,
+  salesOrders,
+} from '../db/schema/index.js';
+
+export const PURCHASE_ORDER = {
+  noun: 'purchase order',
+  path: '/purchase-orders',
+  auditSubject: 'purchase_order',
+  schema: purchaseOrderSchema,
+  table: purchaseOrders,
+  lineTable: purchaseOrderLines,
+  partyColumn: purchaseOrders.supplierName,
+  qtyField: 'qtyExpected',
+};
+
+export const SALES_ORDER = {
+  noun: 'sales order',
+  path: '/sales-orders',
+  auditSubject: 'sales_order',
+  schema: salesOrderSchema,
+  table: salesOrders,
+  lineTable: salesOrderLines,
+  partyColumn: salesOrders.customerName,
+  qtyField: 'qtyOrdered',
+};
