@@ -2,7 +2,6 @@
 
 export const MAX_QUANTITY = 9_999_999;
 export const MAX_CODE_LENGTH = 200;
-export const MAX_SCAN_LENGTH = 1000;
 export const MAX_NAME_LENGTH = 200;
 export const MAX_NOTE_LENGTH = 1000;
 export const MAX_ORDER_LINES = 2000;
