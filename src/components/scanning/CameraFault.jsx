@@ -1,0 +1,52 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
+import { useState } from 'react';
+import { Button } from '../Button.jsx';
+import { LabelValue } from '../LabelValue.jsx';
+import { Sheet } from '../Sheet.jsx';
+import { Text } from '../Text.jsx';
+import { PadMessage } from './PadMessage.jsx';
+
+/** Says why there is no camera picture. A phone links to its settings; a browser cannot. */
+export function CameraFault({ status, onRetry }) {
+  const [isHelpOpen, setIsHelpOpen] = useState(false);
+
+  if (status.state === 'unavailable') {
+    return <PadMessage icon={CameraOff} title="No camera" hint="Try again" onPress={onRetry} />;
+  }
+
+  function closeHelp() {
+    setIsHelpOpen(false);
+    onRetry();
+  }
+
+  return (
+    <>
+      <PadMessage
+        icon={CameraOff}
+        title="Camera blocked"
+        hint={status.openSettings ? 'Open settings' : 'How to allow it'}
+        onPress={status.openSettings ?? (() => setIsHelpOpen(true))}
+      />
+      <Sheet
+        visible={isHelpOpen}
+        title="Allow the camera"
+        onClose={closeHelp}
+        footer={<Button label="Try again" onPress={closeHelp} />}
+      >
+        <LabelValue
+          label="Chrome, Edge or Firefox"
+          value="Tap the icon to the left of the address, then Permissions, and allow Camera."
+        />
+        <LabelValue
+          label="Safari"
+          value="Tap the page menu beside the address, then Website Settings, and allow Camera."
+        />
+        <LabelValue
+          label="From the home screen"
+          value="Open the phone's Settings, find your browser, and allow Camera."
+        />
+        <Text variant="secondary">Until then you can type codes or use a scanner.</Text>
+      </Sheet>
+    </>
+  );
+}
