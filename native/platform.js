@@ -1,0 +1,26 @@
+import { Camera } from './Camera.jsx';
+import { files } from './files.js';
+import { haptics } from './haptics.js';
+import { KeyboardScanner } from './KeyboardScanner.jsx';
+import { network } from './network.js';
+import { passkeys } from './passkeys.js';
+import { secrets } from './secrets.js';
+import { sound } from './sound.js';
+import { storage } from './storage.js';
+import { tabs } from './tabs.js';
+
+export const platform = {
+  // A phone asks for the address on its first run and keeps it in the settings.
+  serverUrl: null,
+  browser: null,
+  Camera,
+  files,
+  haptics,
+  KeyboardScanner,
+  network,
+  passkeys,
+  secrets,
+  sound,
+  storage,
+  tabs,
+};

@@ -1,0 +1,139 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useState } from 'react';
+import {
+  Animated,
+  Easing,
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useBrowserBack } from '../hooks/useBrowserBack.js';
+import { useIsWide } from '../hooks/useIsWide.js';
+import { ScanLayer } from '../scanning/ScanProvider.jsx';
+import { createStyles, radius, sizes, spacing } from '../theme/index.js';
+import { ButtonRow } from './ButtonRow.jsx';
+import { IconButton } from './IconButton.jsx';
+import { Text } from './Text.jsx';
+import { ToastHost } from './toast.jsx';
+
+const ENTRANCE = {
+  toValue: 0,
+  duration: 180,
+  easing: Easing.out(Easing.cubic),
+  useNativeDriver: Platform.OS !== 'web',
+};
+
+function useEntranceOffset() {
+  const [offset] = useState(() => new Animated.Value(48));
+  useEffect(() => {
+    const animation = Animated.timing(offset, ENTRANCE);
+    animation.start();
+    return () => animation.stop();
+  }, [offset]);
+  return offset;
+}
+
+function SheetPanel({ title, onClose, footer, scroll = true, fullHeight = !scroll, children }) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const translateY = useEntranceOffset();
+  useBrowserBack(onClose);
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+      <View
+        style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Animated.View
+          accessibilityViewIsModal
+          onAccessibilityEscape={onClose}
+          style={[
+            styles.panel,
+            isWide ? styles.dialog : { paddingBottom: insets.bottom },
+            fullHeight && styles.fill,
+            { transform: [{ translateY }] },
+          ]}
+        >
+          <View style={styles.header}>
+            <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+              {title}
+            </Text>
+            <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+          </View>
+          {scroll ? (
+            <ScrollView
+              contentContainerStyle={styles.content}
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={fullHeight ? styles.fill : styles.shrink}>{children}</View>
+          )}
+          {footer ? <ButtonRow style={styles.footer}>{footer}</ButtonRow> : null}
+        </Animated.View>
+        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/**
+ * A bottom sheet, or a centred dialog in a wide window. iOS presents one modal per parent, so a
+ * sheet that opens over another must be among that one's children.
+ */
+export function Sheet({ visible, ...props }) {
+  if (!visible) {
+    return null;
+  }
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={props.title}
+      onRequestClose={props.onClose}
+    >
+      <ScanLayer>
+        <SheetPanel {...props} />
+      </ScanLayer>
+      <ToastHost />
+    </Modal>
+  );
+}
+
+const useStyles = createStyles(colors => ({
+  scrim: { flex: 1, backgroundColor: colors.scrim },
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  wideStage: { justifyContent: 'center', paddingBottom: spacing.xl },
+  panel: {
+    zIndex: 1,
+    flexShrink: 1,
+    width: '100%',
+    maxWidth: sizes.column,
+    maxHeight: 760,
+    borderTopLeftRadius: radius.sheet,
+    borderTopRightRadius: radius.sheet,
+    backgroundColor: colors.card,
+    overflow: 'hidden',
+  },
+  dialog: { borderRadius: radius.sheet },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: spacing.sm,
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+  },
+  content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
+  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+}));

@@ -1,0 +1,19 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useState } from 'react';
+import { useFormState } from 'react-hook-form';
+import { DiscardChangesDialog } from '../DiscardChangesDialog.jsx';
+
+/** Asks before the screen is left with unsaved changes. Leaving during a submit is let through. */
+export function UnsavedChangesGuard({ control }) {
+  const navigation = useNavigation();
+  const { isDirty, isSubmitting } = useFormState({ control });
+  const [blockedAction, setBlockedAction] = useState(null);
+  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+  return (
+    <DiscardChangesDialog
+      visible={blockedAction !== null}
+      onDiscard={() => navigation.dispatch(blockedAction)}
+      onClose={() => setBlockedAction(null)}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import { mountApp } from './mountApp.jsx';
+import { platform } from './platform.js';
+
+mountApp(platform);
