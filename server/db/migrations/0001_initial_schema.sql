@@ -135,6 +135,15 @@ CREATE TABLE "discrepancies" (
 	"resolved_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "import_progress" (
+	"user_id" uuid NOT NULL,
+	"uuid" uuid NOT NULL,
+	"stage" text NOT NULL,
+	"done_count" integer NOT NULL,
+	"total_count" integer NOT NULL,
+	CONSTRAINT "import_progress_user_id_uuid_pk" PRIMARY KEY("user_id","uuid")
+);
+--> statement-breakpoint
 CREATE TABLE "couriers" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"warehouse_id" uuid NOT NULL,
