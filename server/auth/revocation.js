@@ -8,11 +8,8 @@ import { getMembership } from './sessionQueries.js';
 import { isRevokedFor } from './sessions.js';
 
 /** Makes every server recheck the user's WebSockets, in whichever warehouse they are open. */
-async function publishAccessChange(db, userId) {
-  const rows = await db.select().from(memberships).where(eq(memberships.userId, userId));
-  for (const { warehouseId } of rows) {
-    await publishChange(db, { warehouseId, topic: 'access', userIds: [userId] });
-  }
+function publishAccessChange(db, userId) {
+  return publishChange(db, { topic: 'access', userIds: [userId] });
 }
 
 /** Deletes the actor's own sessions that match `condition`, and returns their count. */

@@ -1,0 +1,3 @@
+import { SignInScreen } from './SignInScreen.jsx';
+
+export const authScreens = { SignIn: SignInScreen };

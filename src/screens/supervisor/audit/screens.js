@@ -1,0 +1,3 @@
+import { AuditTrailScreen } from './AuditTrailScreen.jsx';
+
+export const auditScreens = { AuditTrail: AuditTrailScreen };
