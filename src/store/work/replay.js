@@ -1,0 +1,33 @@
+import { isDeviceRefusal, parseActionRequest } from '@shelfhand/domain/flows/requests.js';
+import { stepTask } from '@shelfhand/domain/flows/step.js';
+
+/**
+ * Returns the actions in `queue` that the server's copy `task` does not contain yet. An action
+ * whose answer was lost is still queued although the server has applied it.
+ */
+export function listUnappliedActions(task, queue) {
+  const actions = queue.filter(({ taskId }) => taskId === task.id);
+  return actions.slice(actions.findIndex(({ id }) => id === task.lastActionUuid) + 1);
+}
+
+/** Steps a PendingAction again, with the catalogue entries that it was first judged by. */
+export function replayAction(task, pendingAction) {
+  const { action } = parseActionRequest(pendingAction);
+  if (isDeviceRefusal(action)) {
+    return task;
+  }
+  const codeEntries = new Map(pendingAction.codeEntries);
+  return stepTask(task, action, key => codeEntries.get(key)).task;
+}
+
+/** Returns the phone's view of a task: the server's copy with the queue stepped over it. */
+export function buildTaskView(serverTask, queue) {
+  return listUnappliedActions(serverTask, queue).reduce(replayAction, serverTask);
+}
+
+/** Brings the server's copy up to date with the actions in `queue` that have an outcome. */
+export function foldOutcomes(serverTask, queue, outcomes) {
+  return listUnappliedActions(serverTask, queue)
+    .filter(({ id }) => outcomes[id]?.isAccepted)
+    .reduce(replayAction, serverTask);
+}
