@@ -8,7 +8,7 @@ import { PURCHASE_ORDER, SALES_ORDER } from './kinds.js';
 import { getOrder } from './queries.js';
 
 /** Returns `{field, message}` if `line` cannot stand on an order, else null. */
-function findLineFault(kind, line, item) {
+export function findLineFault(kind, line, item) {
   if (!item) {
     return { field: 'itemId', message: 'That item is not in this warehouse.' };
   }

@@ -1,0 +1,36 @@
+import { showToast } from '../../../components/toast.jsx';
+import { useResource } from '../../../hooks/useResource.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { formatCount } from '../../../utils/text.js';
+import { AssigneeSheet } from './AssigneeSheet.jsx';
+import { formatTaskTitle } from './taskText.js';
+
+/** Gives `tasks` to the person chosen, or takes them back. */
+export function AssignTasksSheet({ tasks, onAssigned, onClose }) {
+  const { post } = useWrite();
+  const countTask = tasks.find(task => task.type === 'count');
+  const count = useResource(countTask ? `/counts/${countTask.sourceId}` : null);
+  const isSingle = tasks.length === 1;
+  const subject = isSingle ? formatTaskTitle(tasks[0]) : formatCount(tasks.length, 'task');
+
+  async function assignTasks({ value: assigneeId, label }) {
+    onClose();
+    try {
+      await post('/tasks/assign', { taskIds: tasks.map(task => task.id), assigneeId });
+      showToast(assigneeId ? `${subject} assigned to ${label}` : `${subject} unassigned`);
+      onAssigned?.();
+    } catch (error) {
+      showToast(error.message, 'bad');
+    }
+  }
+
+  return (
+    <AssigneeSheet
+      title={`Assign ${subject}`}
+      value={(isSingle && tasks[0].assigneeId) || undefined}
+      heldPicks={count.data?.heldPicks}
+      onSelect={assignTasks}
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,79 @@
+import { ROLE_LABELS } from '@shelfhand/domain/vocabulary.js';
+import { useState } from 'react';
+import { List } from '../../../components/List.jsx';
+import { OptionRow } from '../../../components/OptionRow.jsx';
+import { ResourceView } from '../../../components/ResourceView.jsx';
+import { SearchField } from '../../../components/SearchField.jsx';
+import { Sheet } from '../../../components/Sheet.jsx';
+import { Stack } from '../../../components/Stack.jsx';
+import { useResource } from '../../../hooks/useResource.js';
+import { NO_MATCHES } from '../records/SearchBar.jsx';
+import { joinParts } from '../records/text.js';
+import { describeWorkload } from './taskText.js';
+
+const MIN_PEOPLE_FOR_SEARCH = 9;
+
+/** Operators first; among them, first those whose picks cannot hint at a count's stock levels. */
+function listAssigneeOptions(people, heldPicks) {
+  const pickerIds = new Set(heldPicks.map(pick => pick.assigneeId));
+  const getRank = person => (person.role === 'supervisor' ? 2 : Number(pickerIds.has(person.id)));
+  return [...people]
+    .sort((left, right) => getRank(left) - getRank(right))
+    .map(person => ({
+      value: person.id,
+      label: person.displayName,
+      description: joinParts(
+        person.role === 'supervisor' && ROLE_LABELS.supervisor,
+        describeWorkload(person),
+      ),
+      badge: pickerIds.has(person.id) && { label: 'Picks here', tone: 'warning' },
+    }));
+}
+
+function SearchableOptions({ options, renderOption }) {
+  const [searchText, setSearchText] = useState('');
+  const query = searchText.trim().toLowerCase();
+  return (
+    <List
+      header={
+        <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search people" />
+      }
+      rows={options.filter(option => option.label.toLowerCase().includes(query))}
+      getKey={option => option.value}
+      renderRow={renderOption}
+      empty={NO_MATCHES}
+    />
+  );
+}
+
+/** Chooses a person, with everyone's load in view. `heldPicks` are the picks in a count's scope. */
+export function AssigneeSheet({ title, value, heldPicks = [], onSelect, onClose }) {
+  const workloads = useResource('/workloads');
+  const people = workloads.data?.data ?? [];
+  const hasSearch = people.length >= MIN_PEOPLE_FOR_SEARCH;
+  const options = [
+    ...listAssigneeOptions(people, heldPicks),
+    { value: null, label: 'Nobody yet', description: 'Waits on the board as unassigned' },
+  ];
+  const renderOption = option => (
+    <OptionRow
+      key={String(option.value)}
+      option={option}
+      selection={value}
+      onPress={() => onSelect(option)}
+    />
+  );
+  return (
+    <Sheet visible title={title} scroll={!hasSearch} onClose={onClose}>
+      <ResourceView resource={workloads}>
+        {() =>
+          hasSearch ? (
+            <SearchableOptions options={options} renderOption={renderOption} />
+          ) : (
+            <Stack gap="sm">{options.map(renderOption)}</Stack>
+          )
+        }
+      </ResourceView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,40 @@
+import { useState } from 'react';
+import { useIsWide } from '../../../hooks/useIsWide.js';
+import { useResource } from '../../../hooks/useResource.js';
+import { ListScreen } from '../records/ListScreen.jsx';
+import { useDetailPane } from '../records/useDetailPane.js';
+import { usePolling } from '../records/usePolling.js';
+import { DEFAULT_FILTERS } from './BoardFilters.jsx';
+import { BoardHeader } from './BoardHeader.jsx';
+import { SetupChecklist } from './SetupChecklist.jsx';
+import { TaskList } from './TaskList.jsx';
+import { TaskPage } from './TaskPage.jsx';
+import { TodayScreen } from './TodayScreen.jsx';
+
+export function TaskBoardScreen({ navigation }) {
+  const isWide = useIsWide();
+  const { data: summary } = useResource('/board');
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const { selectedId, openDetail } = useDetailPane('BoardTask', 'taskId');
+  usePolling(summary?.inProgressCount > 0);
+
+  return (
+    <ListScreen
+      header={<BoardHeader summary={summary} filters={filters} onChange={setFilters} />}
+      detail={selectedId ? <TaskPage key={selectedId} taskId={selectedId} /> : <TodayScreen />}
+    >
+      {summary && !summary.setup.hasTasks ? (
+        <SetupChecklist setup={summary.setup} />
+      ) : (
+        <TaskList
+          summary={summary}
+          filters={filters}
+          openTaskId={selectedId}
+          onChangeFilters={setFilters}
+          onOpenTask={openDetail}
+          onOpenToday={() => (isWide ? openDetail(null) : navigation.navigate('Today'))}
+        />
+      )}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,25 @@
+import { formatQuantity, sumQuantities } from '@shelfhand/domain/quantities.js';
+import Package from 'lucide-react-native/icons/package';
+import { RecordCard } from '../../../components/RecordCard.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { formatCount } from '../../../utils/text.js';
+import { joinParts } from '../records/text.js';
+
+/** Formats as "3 parcels · 7.5 kg". */
+export function describeParcels(parcels) {
+  const weightKg = sumQuantities(parcels.map(parcel => parcel.weightKg));
+  return joinParts(formatCount(parcels.length, 'parcel'), formatQuantity(weightKg, 'kg'));
+}
+
+export function ParcelCard({ parcel, ...props }) {
+  return (
+    <RecordCard
+      icon={Package}
+      tone="pack"
+      title={parcel.label}
+      subtitle={joinParts(parcel.orderRef, parcel.customerName)}
+      trailing={<Text variant="strong">{formatQuantity(parcel.weightKg, 'kg')}</Text>}
+      {...props}
+    />
+  );
+}

@@ -1,0 +1,181 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import Plus from 'lucide-react-native/icons/plus';
+import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { useEffect, useRef, useState } from 'react';
+import { useForm, useFormState } from 'react-hook-form';
+import { Button } from '../../../components/Button.jsx';
+import { ButtonRow } from '../../../components/ButtonRow.jsx';
+import { Field } from '../../../components/Field.jsx';
+import { FormTextField } from '../../../components/forms/fields.jsx';
+import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard.jsx';
+import { useSubmit } from '../../../components/forms/useSubmit.js';
+import { List } from '../../../components/List.jsx';
+import { PageHeader } from '../../../components/PageHeader.jsx';
+import { ScanSheet } from '../../../components/scanning/ScanSheet.jsx';
+import { Screen } from '../../../components/Screen.jsx';
+import { SearchSheet } from '../../../components/SearchSheet.jsx';
+import { Section } from '../../../components/Section.jsx';
+import { showToast } from '../../../components/toast.jsx';
+import { useIsWide } from '../../../hooks/useIsWide.js';
+import { useResource } from '../../../hooks/useResource.js';
+import { useWrite } from '../../../hooks/useWrite.js';
+import { formatCount } from '../../../utils/text.js';
+import { FormFooter } from '../records/FormFooter.jsx';
+import { RecordLoader } from '../records/RecordScreen.jsx';
+import { ORDER_KINDS } from './orderKinds.js';
+import { describeAvailability, OrderLineField } from './OrderLineField.jsx';
+import { createFormLine, useOrderLines } from './useOrderLines.js';
+
+const ACTIVE_ONLY = { active: true };
+
+function getDefaultValues(kind, order) {
+  return {
+    ref: order?.ref ?? '',
+    [kind.partyField]: order?.[kind.partyField] ?? '',
+    lines: (order?.lines ?? []).map(line =>
+      createFormLine(kind, line.itemId, line, line[kind.qtyField]),
+    ),
+  };
+}
+
+function toItemOption(item) {
+  return { value: item.id, label: item.name, description: describeAvailability(item) };
+}
+
+function AddLineButtons({ control, onAddItem, onScanCode }) {
+  const [sheet, setSheet] = useState(null);
+  const linesError = useFormState({ control }).errors.lines;
+  return (
+    <Field error={linesError?.message ?? linesError?.root?.message}>
+      <ButtonRow>
+        <Button
+          compact
+          variant="outline"
+          label="Add item"
+          icon={Plus}
+          onPress={() => setSheet('search')}
+        />
+        <Button
+          compact
+          variant="outline"
+          label="Scan item"
+          icon={ScanBarcode}
+          onPress={() => setSheet('scan')}
+        />
+      </ButtonRow>
+      <SearchSheet
+        visible={sheet === 'search'}
+        title="Add item"
+        path="/items"
+        params={ACTIVE_ONLY}
+        toOption={toItemOption}
+        placeholder="Name, SKU or barcode"
+        emptyMessage="There are no items yet. Add them under More, Master Data."
+        onSelect={onAddItem}
+        onClose={() => setSheet(null)}
+      />
+      <ScanSheet
+        visible={sheet === 'scan'}
+        title="Scan an item"
+        onCode={onScanCode}
+        onClose={() => setSheet(null)}
+      />
+    </Field>
+  );
+}
+
+function OrderForm({ kind, order, onSaved }) {
+  const { post, patch } = useWrite();
+  const listRef = useRef(null);
+  const form = useForm({
+    resolver: zodResolver(kind.schema),
+    defaultValues: getDefaultValues(kind, order),
+  });
+  const { control } = form;
+  const { lines, addLine, addLineByCode, removeLine } = useOrderLines(kind, form);
+
+  // Brings a new line into view, with the buttons that add the next.
+  const previousLineCount = useRef(lines.length);
+  useEffect(() => {
+    if (lines.length > previousLineCount.current) {
+      listRef.current?.scrollToEnd();
+    }
+    previousLineCount.current = lines.length;
+  }, [lines.length]);
+
+  const saveOrder = useSubmit(form, async values => {
+    const savedOrder = await (order
+      ? patch(`${kind.path}/${order.id}`, values)
+      : post(kind.path, values));
+    showToast(`${savedOrder.ref} saved`);
+    onSaved(savedOrder);
+  });
+
+  return (
+    <Screen
+      scroll={false}
+      header={<PageHeader title={order ? `Edit ${order.ref}` : `New ${kind.noun}`} />}
+      footer={<FormFooter control={control} label="Save order" onPress={saveOrder} />}
+    >
+      <List
+        ref={listRef}
+        rows={lines}
+        renderRow={(line, index) => (
+          <OrderLineField
+            key={`${line.id} ${index}`}
+            kind={kind}
+            control={control}
+            index={index}
+            item={line.item}
+            onRemove={() => removeLine(index)}
+          />
+        )}
+        header={
+          <>
+            <FormTextField
+              control={control}
+              name="ref"
+              label="Reference"
+              placeholder={kind.refExample}
+              autoCapitalize="characters"
+              autoCorrect={false}
+            />
+            <FormTextField
+              control={control}
+              name={kind.partyField}
+              label={kind.partyLabel}
+              autoCapitalize="words"
+            />
+            <Section title={lines.length > 0 ? formatCount(lines.length, 'line') : 'Lines'} />
+          </>
+        }
+        footer={<AddLineButtons control={control} onAddItem={addLine} onScanCode={addLineByCode} />}
+      />
+      <UnsavedChangesGuard control={control} />
+    </Screen>
+  );
+}
+
+export function OrderFormScreen({ navigation, route }) {
+  const { orderId } = route.params;
+  const kind = ORDER_KINDS[route.params.kind];
+  const isWide = useIsWide();
+  const resource = useResource(orderId ? `${kind.path}/${orderId}` : null);
+
+  function openNewOrder(order) {
+    if (isWide) {
+      navigation.navigate('Orders', { kind: kind.name, orderId: order.id });
+    } else {
+      navigation.replace(kind.routeName, { orderId: order.id });
+    }
+  }
+
+  if (!orderId) {
+    return <OrderForm kind={kind} onSaved={openNewOrder} />;
+  }
+  return (
+    <RecordLoader resource={resource} title="Edit order">
+      {order => <OrderForm kind={kind} order={order} onSaved={() => navigation.goBack()} />}
+    </RecordLoader>
+  );
+}

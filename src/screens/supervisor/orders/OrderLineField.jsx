@@ -1,0 +1,64 @@
+import {
+  formatQuantity,
+  isMeasuredUnit,
+  subtractQuantities,
+} from '@shelfhand/domain/quantities.js';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useFormState, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Field } from '../../../components/Field.jsx';
+import { FormQuantityField } from '../../../components/forms/fields.jsx';
+import { IconButton } from '../../../components/IconButton.jsx';
+import { RecordCard } from '../../../components/RecordCard.jsx';
+import { Row } from '../../../components/Row.jsx';
+import { spacing } from '../../../theme/index.js';
+import { joinParts } from '../records/text.js';
+
+export function describeAvailability({ sku, qtyAvailable, unit }) {
+  return joinParts(sku, `${formatQuantity(qtyAvailable, isMeasuredUnit(unit) && unit)} available`);
+}
+
+/** One line of the order form. `item` is shown, and is no part of what is saved. */
+export function OrderLineField({ kind, control, index, item, onRemove }) {
+  const name = `lines.${index}.${kind.qtyField}`;
+  const qty = useWatch({ control, name });
+  const itemError = useFormState({ control }).errors.lines?.[index]?.itemId?.message;
+  const isShort = kind.name === 'sales' && qty > item.qtyAvailable;
+  return (
+    <RecordCard
+      title={item.name}
+      subtitle={describeAvailability(item)}
+      badge={
+        isShort && {
+          label: `${formatQuantity(subtractQuantities(qty, item.qtyAvailable))} short`,
+          tone: 'warning',
+        }
+      }
+    >
+      <Field error={itemError}>
+        <Row align="flex-start">
+          <FormQuantityField
+            control={control}
+            name={name}
+            label={`Quantity of ${item.name}`}
+            hideLabel
+            unit={item.unit}
+            style={styles.quantity}
+          />
+          <IconButton
+            icon={Trash2}
+            label={`Remove ${item.name}`}
+            color="muted"
+            onPress={onRemove}
+            style={styles.remove}
+          />
+        </Row>
+      </Field>
+    </RecordCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  quantity: { flex: 1 },
+  remove: { marginTop: spacing.xs },
+});

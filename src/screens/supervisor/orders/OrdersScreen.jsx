@@ -1,0 +1,97 @@
+import { useNavigation } from '@react-navigation/native';
+import Plus from 'lucide-react-native/icons/plus';
+import Upload from 'lucide-react-native/icons/upload';
+import { useState } from 'react';
+import { FilterChip } from '../../../components/FilterChip.jsx';
+import { FloatingButton } from '../../../components/FloatingButton.jsx';
+import { HomeHeader } from '../../../components/HomeHeader.jsx';
+import { List } from '../../../components/List.jsx';
+import { RecordCard } from '../../../components/RecordCard.jsx';
+import { Tabs } from '../../../components/Tabs.jsx';
+import { usePagedList } from '../../../hooks/usePagedList.js';
+import { formatCount } from '../../../utils/text.js';
+import { ListScreen } from '../records/ListScreen.jsx';
+import { listFilterOptions } from '../records/options.js';
+import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
+import { joinParts } from '../records/text.js';
+import { useDetailPane } from '../records/useDetailPane.js';
+import { ORDER_KINDS } from './orderKinds.js';
+import { getOrderBadge } from './orderProgress.js';
+import { PurchaseOrderPage } from './PurchaseOrderPage.jsx';
+import { SalesOrderPage } from './SalesOrderPage.jsx';
+
+const KIND_TABS = Object.values(ORDER_KINDS).map(kind => ({ value: kind.name, label: kind.label }));
+const ORDER_PAGES = { sales: SalesOrderPage, purchase: PurchaseOrderPage };
+
+function OrderList({ kind, selectedId, onOpenOrder }) {
+  const navigation = useNavigation();
+  const search = useSearch();
+  const [status, setStatus] = useState(null);
+  const source = usePagedList(kind.path, { status, q: search.query });
+  const noOrders = {
+    drawing: 'orders',
+    title: `No ${kind.noun}s yet`,
+    message: kind.purpose,
+    action: {
+      label: 'Import orders',
+      icon: Upload,
+      onPress: () => navigation.navigate('Import', { kind: kind.importKind }),
+    },
+  };
+
+  const renderOrder = order => (
+    <RecordCard
+      icon={kind.icon}
+      tone={kind.tone}
+      title={order.ref}
+      subtitle={joinParts(order[kind.partyField], formatCount(order.lines.length, 'line'))}
+      badge={getOrderBadge(kind, order)}
+      selected={order.id === selectedId}
+      onPress={() => onOpenOrder(order.id)}
+    />
+  );
+
+  return (
+    <List
+      source={source}
+      renderRow={renderOrder}
+      header={
+        <SearchBar search={search} placeholder="Search" label="Search orders">
+          <FilterChip
+            label="Status"
+            options={listFilterOptions('Any status', kind.statusLabels)}
+            value={status}
+            onChange={setStatus}
+          />
+        </SearchBar>
+      }
+      empty={status || search.query ? NO_MATCHES : noOrders}
+      hasFloatingButton
+    />
+  );
+}
+
+export function OrdersScreen({ navigation, route }) {
+  const kind = ORDER_KINDS[route.params?.kind ?? 'sales'];
+  const { selectedId, openDetail } = useDetailPane(kind.routeName, 'orderId');
+  const OrderPage = ORDER_PAGES[kind.name];
+  return (
+    <ListScreen
+      header={<HomeHeader title="Orders" />}
+      detail={selectedId && <OrderPage key={selectedId} orderId={selectedId} />}
+      placeholder="Choose an order to see how far it has come."
+    >
+      <Tabs
+        options={KIND_TABS}
+        value={kind.name}
+        onChange={name => navigation.setParams({ kind: name, orderId: null })}
+      />
+      <OrderList key={kind.name} kind={kind} selectedId={selectedId} onOpenOrder={openDetail} />
+      <FloatingButton
+        label="New order"
+        icon={Plus}
+        onPress={() => navigation.navigate('OrderForm', { kind: kind.name })}
+      />
+    </ListScreen>
+  );
+}

@@ -1,0 +1,28 @@
+import { useFormState } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { Button } from '../../../components/Button.jsx';
+import { ContentColumn } from '../../../components/ContentColumn.jsx';
+import { Footer } from '../../../components/Footer.jsx';
+import { FormError } from '../../../components/forms/FormError.jsx';
+import { spacing } from '../../../theme/index.js';
+
+/** A long form's submit button, under the reason for a failed save so that it is never out of view. */
+export function FormFooter({ control, ...buttonProps }) {
+  const { errors, isSubmitting } = useFormState({ control });
+  return (
+    <>
+      {errors.root?.server && (
+        <ContentColumn style={styles.error}>
+          <FormError control={control} />
+        </ContentColumn>
+      )}
+      <Footer>
+        <Button loading={isSubmitting} {...buttonProps} />
+      </Footer>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
+});
