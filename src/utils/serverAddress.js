@@ -1,9 +1,8 @@
 const ADDRESS_PATTERN =
   /^(?:(https?):\/\/)?([a-z\d](?:[a-z\d.-]*[a-z\d])?|\[[a-f\d:]+\])(:\d{1,5})?(?:[/?#]\S*)?$/;
 
-// Loopback and private IPv4 hosts, which debug builds reach over plain HTTP.
-const LOCAL_HOST_PATTERN =
-  /^(?:localhost|(?:(?:127|10)\.\d+|192\.168|172\.(?:1[6-9]|2\d|3[01]))\.\d+\.\d+)$/;
+// Plain HTTP is accepted only where it never leaves the device, as with a development server.
+const LOOPBACK_HOSTS = ['localhost', '127.0.0.1', '[::1]'];
 
 /** Reduces a typed or scanned address to its origin. Returns `{serverUrl}` or `{errorMessage}`. */
 export function parseServerAddress(text) {
@@ -12,7 +11,7 @@ export function parseServerAddress(text) {
     return { errorMessage: 'Enter an address such as shelfhand.example.com.' };
   }
   const [, scheme = 'https', host, port = ''] = match;
-  if (scheme === 'http' && !LOCAL_HOST_PATTERN.test(host)) {
+  if (scheme === 'http' && !LOOPBACK_HOSTS.includes(host)) {
     return { errorMessage: 'That address is not secure. It must start with https://.' };
   }
   return { serverUrl: `${scheme}://${host}${port}` };
