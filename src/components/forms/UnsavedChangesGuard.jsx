@@ -2,13 +2,16 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
 import { DiscardChangesDialog } from '../DiscardChangesDialog.jsx';
+import { isSubmitInProgress } from './useSubmit.js';
 
 /** Asks before the screen is left with unsaved changes. Leaving during a submit is let through. */
 export function UnsavedChangesGuard({ control }) {
   const navigation = useNavigation();
-  const { isDirty, isSubmitting } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(isDirty && !isSubmitting, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(isDirty, ({ data: { action } }) =>
+    isSubmitInProgress(control) ? navigation.dispatch(action) : setBlockedAction(action),
+  );
   return (
     <DiscardChangesDialog
       visible={blockedAction !== null}

@@ -1,12 +1,15 @@
-import { useRef } from 'react';
+// Unlike formState.isSubmitting, this is up to date before the next render.
+const submittingControls = new WeakSet();
+
+export function isSubmitInProgress(control) {
+  return submittingControls.has(control);
+}
 
 /**
  * Returns the submit handler of `form`. If `onSubmit` throws, the error's `fields` are set on the
  * form's fields and its message on `root.server`, and the values are kept.
  */
 export function useSubmit(form, onSubmit) {
-  const isSubmitting = useRef(false);
-
   async function submitValues(values) {
     try {
       await onSubmit(values);
@@ -27,14 +30,14 @@ export function useSubmit(form, onSubmit) {
 
   return async function submitForm() {
     // Ignores a double tap, and Enter pressed while a request is in flight.
-    if (isSubmitting.current) {
+    if (isSubmitInProgress(form.control)) {
       return;
     }
-    isSubmitting.current = true;
+    submittingControls.add(form.control);
     try {
       await form.handleSubmit(submitValues)();
     } finally {
-      isSubmitting.current = false;
+      submittingControls.delete(form.control);
     }
   };
 }
