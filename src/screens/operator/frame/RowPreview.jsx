@@ -1,0 +1,34 @@
+import { Fragment } from 'react';
+import { Button } from '../../../components/Button.jsx';
+import { ListSheet } from './ListSheet.jsx';
+
+export const MAX_PREVIEW_ROWS = 8;
+
+/**
+ * The first of `rows` under the viewfinder, so that a scan costs the same on a task of any size.
+ * If there are more, a button opens `allRows` in a sheet.
+ */
+export function RowPreview({ flow, rows, allRows = rows, noun, renderRow }) {
+  return (
+    <>
+      {rows.slice(0, MAX_PREVIEW_ROWS).map(row => (
+        <Fragment key={row.id}>{renderRow(row)}</Fragment>
+      ))}
+      {rows.length > MAX_PREVIEW_ROWS && (
+        <Button
+          variant="outline"
+          label={`Show all ${allRows.length} ${noun}`}
+          onPress={() => flow.openSheet('rows')}
+        />
+      )}
+      {flow.sheet?.type === 'rows' && (
+        <ListSheet
+          title={`All ${noun}`}
+          rows={allRows}
+          renderRow={renderRow}
+          onClose={flow.closeSheet}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { getPrompt } from '@shelfhand/domain/flows/prompt.js';
+
+export function countParcels(shipments) {
+  return shipments.reduce((total, { prompt }) => total + prompt.progress.total, 0);
+}
+
+/**
+ * Groups the operator's handover tasks as `{id, task, prompt, isKeptBack}`. The collection is the
+ * task that was opened and every other one with a scanned parcel, unless it is kept back.
+ */
+export function describeCollection({ tasks, openedTaskId, keptBackIds }) {
+  const shipments = tasks
+    .filter(task => task.type === 'handover')
+    .map(task => ({
+      id: task.id,
+      task,
+      prompt: getPrompt(task),
+      isKeptBack: keptBackIds.includes(task.id),
+    }));
+  const isIncluded = ({ id, prompt, isKeptBack }) =>
+    !isKeptBack && (id === openedTaskId || prompt.progress.done > 0);
+  const included = shipments.filter(isIncluded);
+  return {
+    ready: included.filter(({ prompt }) => !prompt.finishBlocker),
+    incomplete: included.filter(({ prompt }) => prompt.finishBlocker),
+    others: shipments.filter(shipment => !isIncluded(shipment)),
+    scannedCount: included.reduce((total, { prompt }) => total + prompt.progress.done, 0),
+    parcelCount: countParcels(included),
+  };
+}

@@ -1,0 +1,63 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { sizes, spacing } from '../../../theme/index.js';
+import { ListSheet } from '../frame/ListSheet.jsx';
+import { useIsCompact } from '../frame/useIsCompact.js';
+import { getLineLocation } from './lineLocation.js';
+import { LineRow } from './LineRow.jsx';
+
+function NextLineCard({ task, nextLine, onPress }) {
+  return (
+    <Card onPress={onPress} style={styles.card}>
+      <Text variant="secondary">{nextLine ? 'Next' : 'Last line'}</Text>
+      <Text variant="secondary" numberOfLines={1} style={styles.nextLine}>
+        {nextLine && (
+          <>
+            <Text variant="strong">{getLineLocation(task, nextLine).code}</Text>
+            {`  ${task.items[nextLine.itemId].name}`}
+          </>
+        )}
+      </Text>
+      <Text variant="strong" color="info">
+        All lines
+      </Text>
+    </Card>
+  );
+}
+
+/**
+ * Where a pick or put-away goes next, and the sheet of all its lines. A compact window has no
+ * room for the card, so StepPills holds the button there. Other props go to LineRow.
+ */
+export function RouteOverview({ flow, sheetHeader, ...rowProps }) {
+  const { task, prompt } = flow;
+  const isCompact = useIsCompact();
+  return (
+    <>
+      {!isCompact && (
+        <NextLineCard
+          task={task}
+          nextLine={prompt.nextLine}
+          onPress={() => flow.openSheet('route')}
+        />
+      )}
+      {flow.sheet?.type === 'route' && (
+        <ListSheet
+          title="All lines"
+          header={sheetHeader}
+          rows={task.lines}
+          renderRow={line => (
+            <LineRow task={task} line={line} selected={line === prompt.line} {...rowProps} />
+          )}
+          onClose={flow.closeSheet}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { minHeight: sizes.flowTouch, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  nextLine: { flex: 1 },
+});
