@@ -1,15 +1,16 @@
 import { z } from 'zod';
 import { getCodeKey, getScanKeys } from '../barcodes/codeKeys.js';
+import { isReusableToteKey } from '../codeEntries.js';
 import { MAX_CODE_LENGTH } from '../limits.js';
 import { findQuantityFault } from '../quantities.js';
 import { ROLES, ZONES } from '../vocabulary.js';
+import { emailSchema } from './auth.js';
 import { createOptionalTextSchema, createTextSchema, positiveQuantitySchema } from './fields.js';
 
 export const DEFAULT_UNIT = 'each';
 export const MAX_EXTRA_BARCODES = 50;
 
 const MAX_UNIT_LENGTH = 20;
-const MAX_EMAIL_LENGTH = 254;
 const MAX_PICK_SEQUENCE = 999_999_999;
 const UNSCANNABLE_MESSAGE = 'This holds a character that a scanner cannot read.';
 const RESERVED_MESSAGE = 'Codes that start with TOTE- are kept for reusable totes.';
@@ -19,7 +20,7 @@ function isScannable(code) {
 }
 
 function isUnreserved(code) {
-  return !getCodeKey(code).startsWith('TOTE-');
+  return !isReusableToteKey(getCodeKey(code));
 }
 
 function isTimeZone(timeZone) {
@@ -32,11 +33,12 @@ function isTimeZone(timeZone) {
   }
 }
 
+function applyCodeRules(textSchema) {
+  return textSchema.refine(isScannable, UNSCANNABLE_MESSAGE).refine(isUnreserved, RESERVED_MESSAGE);
+}
+
 function createCodeSchema(requiredMessage) {
-  return createTextSchema(requiredMessage, MAX_CODE_LENGTH).refine(
-    isScannable,
-    UNSCANNABLE_MESSAGE,
-  );
+  return applyCodeRules(createTextSchema(requiredMessage, MAX_CODE_LENGTH));
 }
 
 /** Builds the body of a PATCH: any subset of `shape`, and `active`. */
@@ -45,10 +47,7 @@ function createChangeSchema(shape) {
 }
 
 // Left out or empty, it becomes the SKU or the location's code.
-const mainBarcodeSchema = createOptionalTextSchema(MAX_CODE_LENGTH)
-  .refine(isScannable, UNSCANNABLE_MESSAGE)
-  .refine(isUnreserved, RESERVED_MESSAGE)
-  .optional();
+const mainBarcodeSchema = applyCodeRules(createOptionalTextSchema(MAX_CODE_LENGTH)).optional();
 
 const unitSchema = createTextSchema('Enter a unit, such as each or kg.', MAX_UNIT_LENGTH);
 const zoneSchema = z.enum(ZONES, 'Choose staging, storage, packing or dispatch.');
@@ -60,7 +59,7 @@ const pickSequenceSchema = z
   .nullish();
 
 const extraBarcodeSchema = z.object({
-  code: createCodeSchema('Scan or type the barcode.').refine(isUnreserved, RESERVED_MESSAGE),
+  code: createCodeSchema('Scan or type the barcode.'),
   packQty: positiveQuantitySchema.default(1),
 });
 
@@ -78,7 +77,7 @@ export const itemSchema = z.object({
 export const itemChangeSchema = createChangeSchema({ ...itemSchema.shape, unit: unitSchema });
 
 export const locationSchema = z.object({
-  code: createCodeSchema('Enter the location code.').refine(isUnreserved, RESERVED_MESSAGE),
+  code: createCodeSchema('Enter the location code.'),
   barcode: mainBarcodeSchema,
   zone: zoneSchema,
   pickSeq: pickSequenceSchema,
@@ -99,9 +98,7 @@ export const courierSchema = z.object({ name: createTextSchema('Enter the name o
 export const courierChangeSchema = createChangeSchema(courierSchema.shape);
 
 export const userSchema = z.object({
-  email: createTextSchema('Enter an e-mail address.', MAX_EMAIL_LENGTH)
-    .toLowerCase()
-    .pipe(z.email('Enter an e-mail address, such as name@example.com.')),
+  email: emailSchema,
   displayName: createTextSchema('Enter a name.'),
   role: z.enum(ROLES, 'Choose operator or supervisor.'),
 });
