@@ -1,3 +1,5 @@
+CREATE SCHEMA "integration";
+--> statement-breakpoint
 CREATE TYPE "public"."count_status" AS ENUM('open', 'counting', 'review', 'approved', 'cancelled');--> statement-breakpoint
 CREATE TYPE "public"."discrepancy_type" AS ENUM('short', 'over', 'short_pick', 'override', 'problem', 'conflict');--> statement-breakpoint
 CREATE TYPE "public"."zone" AS ENUM('staging', 'storage', 'packing', 'dispatch');--> statement-breakpoint
@@ -473,4 +475,54 @@ CREATE INDEX "tasks_status" ON "tasks" USING btree ("warehouse_id","status","pri
 CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id","status","finished_at");--> statement-breakpoint
 CREATE INDEX "tasks_finished" ON "tasks" USING btree ("warehouse_id","finished_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_awaiting_replacement" ON "tasks" USING btree ("warehouse_id") WHERE "tasks"."awaits_replacement";--> statement-breakpoint
-CREATE INDEX "tasks_search" ON "tasks" USING gin ("ref" gin_trgm_ops,"party_name" gin_trgm_ops);
+CREATE INDEX "tasks_search" ON "tasks" USING gin ("ref" gin_trgm_ops,"party_name" gin_trgm_ops);--> statement-breakpoint
+CREATE VIEW "integration"."available_stock" AS (select items.warehouse_id, warehouses.name as warehouse_name,
+    items.id as item_id, items.sku, items.name as item_name, items.unit, items.active,
+    coalesce(sum(stock.qty_on_hand), 0) as qty_on_hand,
+    coalesce(sum(stock.qty_reserved), 0) as qty_reserved,
+    sum((case when "locations"."zone" = 'storage'
+    then "stock"."qty_on_hand" - "stock"."qty_reserved" else 0 end)) as qty_available,
+    coalesce(sum(stock.qty_on_hand) filter (where exists (select from freezes where freezes.active and freezes.location_id = "stock"."location_id"
+    and (freezes.item_id is null or freezes.item_id = "stock"."item_id"))), 0) as qty_frozen
+  from items
+    join warehouses on warehouses.id = items.warehouse_id
+    left join stock on stock.item_id = items.id
+    left join locations on locations.id = stock.location_id
+  group by items.id, warehouses.name);--> statement-breakpoint
+CREATE VIEW "integration"."parcel_status" AS (select shipments.warehouse_id, orders.id as order_id, orders.ref,
+    parcels.label, parcels.weight_kg, shipments.status::text,
+    couriers.name as courier_name, handovers.handed_over_at
+  from parcels
+    join shipments on shipments.id = parcels.shipment_id
+    join sales_orders orders on orders.id = shipments.sales_order_id
+    left join handovers on handovers.id = shipments.handover_id
+    left join couriers on couriers.id = handovers.courier_id);--> statement-breakpoint
+CREATE VIEW "integration"."purchase_order_status" AS (select orders.warehouse_id, orders.id as order_id, orders.ref, orders.supplier_name,
+    orders.status::text, orders.created_at,
+    lines.position + 1 as line_number, lines.item_id, items.sku, items.unit,
+    lines.qty_expected, lines.qty_received
+  from purchase_orders orders
+    join purchase_order_lines lines on lines.order_id = orders.id
+    join items on items.id = lines.item_id);--> statement-breakpoint
+CREATE VIEW "integration"."sales_order_status" AS (select orders.warehouse_id, orders.id as order_id, orders.ref, orders.customer_name,
+    orders.status::text, orders.created_at, handovers.handed_over_at as shipped_at,
+    orders.balance_order_id,
+    lines.position + 1 as line_number, lines.item_id, items.sku, items.unit,
+    lines.qty_ordered, lines.qty_picked, lines.qty_packed,
+    case when orders.status in ('picked', 'packed', 'shipped')
+      then lines.qty_ordered - lines.qty_picked end as qty_short
+  from sales_orders orders
+    join sales_order_lines lines on lines.order_id = orders.id
+    join items on items.id = lines.item_id
+    left join shipments on shipments.sales_order_id = orders.id
+    left join handovers on handovers.id = shipments.handover_id);--> statement-breakpoint
+CREATE VIEW "integration"."stock_by_location" AS (select stock.warehouse_id, stock.item_id, items.sku, items.unit,
+    stock.location_id, locations.code as location_code, locations.zone::text,
+    stock.qty_on_hand, stock.qty_reserved, (case when "locations"."zone" = 'storage'
+    then "stock"."qty_on_hand" - "stock"."qty_reserved" else 0 end) as qty_available,
+    exists (select from freezes where freezes.active and freezes.location_id = "stock"."location_id"
+    and (freezes.item_id is null or freezes.item_id = "stock"."item_id")) as frozen
+  from stock
+    join items on items.id = stock.item_id
+    join locations on locations.id = stock.location_id
+  where stock.qty_on_hand > 0);

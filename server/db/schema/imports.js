@@ -6,7 +6,7 @@ export const importProgress = pgTable(
   {
     userId: uuid().notNull(),
     uuid: uuid().notNull(),
-    // 'reading', 'checking' or 'saving'.
+    // 'checking' or 'saving'.
     stage: text().notNull(),
     doneCount: integer().notNull(),
     totalCount: integer().notNull(),
