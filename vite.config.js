@@ -21,6 +21,8 @@ export default defineConfig(({ mode }) => ({
     emptyOutDir: true,
     // The Content-Security-Policy admits no data: URLs for fonts or sounds.
     assetsInlineLimit: 0,
+    // In minified kB; about the 400 kB gzipped that an operator's first load may take.
+    chunkSizeWarningLimit: 1200,
     rolldownOptions: { moduleTypes },
   },
 }));

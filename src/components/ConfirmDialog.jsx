@@ -35,6 +35,7 @@ function OpenConfirmDialog({
       visible
       title={title}
       onClose={onClose}
+      notice={errorMessage ? <Notice tone="bad">{errorMessage}</Notice> : null}
       footer={
         <>
           <Button label={cancelLabel} variant="outline" onPress={onClose} />
@@ -49,7 +50,6 @@ function OpenConfirmDialog({
     >
       {message ? <Text color="muted">{message}</Text> : null}
       {children}
-      {errorMessage ? <Notice tone="bad">{errorMessage}</Notice> : null}
     </Sheet>
   );
 }

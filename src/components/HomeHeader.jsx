@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBadgeCounts } from '../hooks/useBadgeCounts.js';
+import { useIsWide } from '../hooks/useIsWide.js';
 import { useSession } from '../hooks/useSession.js';
 import { createStyles, radius, sizes, spacing } from '../theme/index.js';
 import { ContentColumn } from './ContentColumn.jsx';
@@ -90,30 +91,41 @@ export function HomeHeader({ title, subtitle, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { role } = useSession();
+  const hasInlineTiles = useIsWide() && role === 'supervisor';
   return (
     <View style={{ paddingTop: insets.top + spacing.xs }}>
-      <View style={[styles.background, children && styles.backgroundBehindTiles]} />
+      <View
+        style={[styles.background, children && !hasInlineTiles && styles.backgroundBehindTiles]}
+      />
       <ContentColumn>
         <View style={styles.topRow}>
           <WarehouseSwitch />
           {role === 'supervisor' ? <SupervisorActions /> : <SyncIndicator showLabel />}
         </View>
-        <View style={styles.titles}>
-          <Text
-            role="heading"
-            variant="display"
-            color="onHeader"
-            maxFontSizeMultiplier={MAX_FONT_SCALE}
-          >
-            {title}
-          </Text>
-          {subtitle ? (
-            <Text variant="secondary" color="onHeaderMuted" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {subtitle}
+        <View style={hasInlineTiles && styles.inlineRow}>
+          <View style={styles.titles}>
+            <Text
+              role="heading"
+              variant="display"
+              color="onHeader"
+              maxFontSizeMultiplier={MAX_FONT_SCALE}
+            >
+              {title}
             </Text>
-          ) : null}
+            {subtitle ? (
+              <Text
+                variant="secondary"
+                color="onHeaderMuted"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
+              >
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {children && (
+            <View style={[styles.tiles, hasInlineTiles && styles.inlineTiles]}>{children}</View>
+          )}
         </View>
-        {children && <View style={styles.tiles}>{children}</View>}
       </ContentColumn>
     </View>
   );
@@ -147,11 +159,13 @@ const useStyles = createStyles(colors => ({
   },
   warehouseName: { flexShrink: 1 },
   actions: { flexDirection: 'row' },
-  titles: { paddingHorizontal: spacing.lg, paddingBottom: 14 },
+  inlineRow: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
+  titles: { flexShrink: 1, paddingHorizontal: spacing.lg, paddingBottom: 14 },
   tiles: {
     flexDirection: 'row',
     gap: 10,
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.xs,
   },
+  inlineTiles: { width: 480, paddingBottom: spacing.lg },
 }));

@@ -38,7 +38,15 @@ function useEntranceOffset() {
   return offset;
 }
 
-function SheetPanel({ title, onClose, footer, scroll = true, fullHeight = !scroll, children }) {
+function SheetPanel({
+  title,
+  onClose,
+  notice,
+  footer,
+  scroll = true,
+  fullHeight = !scroll,
+  children,
+}) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
@@ -76,7 +84,12 @@ function SheetPanel({ title, onClose, footer, scroll = true, fullHeight = !scrol
           ) : (
             <View style={fullHeight ? styles.fill : styles.shrink}>{children}</View>
           )}
-          {footer ? <ButtonRow style={styles.footer}>{footer}</ButtonRow> : null}
+          {footer ? (
+            <View style={styles.footer}>
+              {notice}
+              <ButtonRow>{footer}</ButtonRow>
+            </View>
+          ) : null}
         </Animated.View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
       </View>
@@ -85,8 +98,8 @@ function SheetPanel({ title, onClose, footer, scroll = true, fullHeight = !scrol
 }
 
 /**
- * A bottom sheet, or a centred dialog in a wide window. iOS presents one modal per parent, so a
- * sheet that opens over another must be among that one's children.
+ * A bottom sheet, or a centred dialog in a wide window. `notice` stays in view above `footer`.
+ * iOS presents one modal per parent, so a sheet that opens over another must be its child.
  */
 export function Sheet({ visible, ...props }) {
   if (!visible) {
@@ -133,7 +146,12 @@ const useStyles = createStyles(colors => ({
     paddingRight: spacing.xs,
   },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { paddingHorizontal: spacing.lg, paddingTop: spacing.sm, paddingBottom: spacing.lg },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.sm,
+    paddingBottom: spacing.lg,
+  },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },
 }));

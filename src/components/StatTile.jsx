@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { Platform, useWindowDimensions, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { createStyles, radius, shadows, spacing, useColors } from '../theme/index.js';
 import { Icon } from './Icon.jsx';
@@ -7,26 +7,29 @@ import { Touchable } from './Touchable.jsx';
 
 const MAX_FONT_SCALE = 1.3;
 const MAX_LARGE_DIGITS = 2;
+const NARROW_WIDTH = 360;
+// A toggle button is "pressed" in a browser and "selected" on a phone.
+const TOGGLE_STATE_PROP = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
 export function StatTile({ label, value, icon, color = 'info', selected = false, onPress }) {
   const styles = useStyles();
   const colors = useColors();
   const valueText = String(value ?? '–');
   const Container = onPress ? Touchable : View;
-  // A toggle button is "pressed" in a browser and "selected" on a phone.
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
   const roleProps = onPress
-    ? { onPress, 'aria-pressed': selected, accessibilityState: { selected } }
+    ? { onPress, [TOGGLE_STATE_PROP]: selected }
     : { role: 'group', accessible: true };
   return (
     <Container
       aria-label={`${label} ${valueText}`}
       {...roleProps}
-      style={[styles.tile, selected && styles.selected]}
+      style={[styles.tile, isNarrow && styles.narrow, selected && styles.selected]}
     >
       <View aria-hidden style={styles.wave}>
         <Svg width="100%" height="100%" viewBox="0 0 120 44" preserveAspectRatio="none">
           <Path
-            d="M0 12C18 1 32 3 52 11S92 15 120 1V44H0z"
+            d="M0 11C18 3 32 4 52 10S92 12 120 2V44H0z"
             fill={selected ? colors.warningTint : colors.cardWave}
           />
         </Svg>
@@ -66,6 +69,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.card,
     boxShadow: shadows.tile,
   },
+  narrow: { paddingLeft: spacing.sm },
   selected: { boxShadow: `0 0 0 3px ${colors.accent}` },
   wave: {
     position: 'absolute',

@@ -17,10 +17,6 @@ export function TabButton({ tab, isSelected, onSelect, style }) {
       onPress={() => onSelect(tab.name)}
       style={[styles.tab, style]}
     >
-      <View>
-        <Icon icon={tab.icon} color={color} />
-        <CountBadge count={badgeCount} style={styles.badge} />
-      </View>
       <Text
         variant="caption"
         weight="semibold"
@@ -30,11 +26,21 @@ export function TabButton({ tab, isSelected, onSelect, style }) {
       >
         {tab.label}
       </Text>
+      <View>
+        <Icon icon={tab.icon} color={color} />
+        <CountBadge count={badgeCount} style={styles.badge} />
+      </View>
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  tab: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs },
+  // Reversed, so that the label precedes the count in reading order as it does in aria-label.
+  tab: {
+    flexDirection: 'column-reverse',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   badge: { top: -7, left: 6 },
 });

@@ -35,6 +35,7 @@ export function FormSheet({
       visible={visible}
       title={title}
       onClose={isDirty ? () => setIsConfirmingDiscard(true) : closeSheet}
+      notice={<FormError control={form.control} />}
       footer={
         <Button
           label={submitLabel}
@@ -45,7 +46,6 @@ export function FormSheet({
       }
     >
       {children}
-      <FormError control={form.control} />
       <DiscardChangesDialog
         visible={isConfirmingDiscard}
         onDiscard={closeSheet}
