@@ -8,7 +8,7 @@ const CONNECTION_TIMEOUT_MS = 10_000;
  * Holds one LISTEN connection and reopens it when it drops. Notifications sent in between are
  * lost, so `onListening` runs after every connection to let subscribers catch up.
  */
-export function listenForChanges({ databaseUrl, logger, onChange, onListening }) {
+export async function listenForChanges({ databaseUrl, logger, onChange, onListening }) {
   let client;
   let connecting;
   let reconnectTimer;
@@ -41,7 +41,7 @@ export function listenForChanges({ databaseUrl, logger, onChange, onListening })
     }
   }
 
-  connecting = connect();
+  await connect();
   return {
     async close() {
       isClosed = true;

@@ -40,7 +40,7 @@ function startHeartbeat(socket) {
  * Serves the WebSocket at /live. A client sends `{token, warehouseId}` as its first message, which
  * keeps the token out of URLs and logs, and then receives `{topic}` messages that carry no data.
  */
-export function attachLiveUpdates({ httpServer, db, databaseUrl, logger }) {
+export async function attachLiveUpdates({ httpServer, db, databaseUrl, logger }) {
   const registry = createSubscriberRegistry();
   const socketServer = new WebSocketServer({
     noServer: true,
@@ -106,7 +106,7 @@ export function attachLiveUpdates({ httpServer, db, databaseUrl, logger }) {
     }
   }
 
-  const listener = listenForChanges({
+  const listener = await listenForChanges({
     databaseUrl,
     logger,
     onChange(change) {

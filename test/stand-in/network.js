@@ -10,7 +10,7 @@ function parseRequest({ method, url, params, headers, data }) {
   };
 }
 
-function buildResponse(config, { status, body, headers }) {
+export function buildResponse(config, { status, body, headers }) {
   const isPage = typeof body === 'string';
   const response = {
     config,

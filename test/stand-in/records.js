@@ -59,7 +59,7 @@ function buildDetails(type, number, locations) {
   const tote = { toteCode: `T00${number}`, reusableToteCode: null };
   const labelPrefix = `P00${number}`;
   return {
-    pick: tote,
+    pick: { ...tote, isRemainder: false },
     pack: { ...tote, labelPrefix, shortages: [], waitingForPick: false },
     handover: { shipmentId: randomUUID(), parcels: [{ label: `${labelPrefix}-1`, weightKg: 2 }] },
     count: { round: 1, locationIds: Object.keys(locations), wholeLocations: true },
@@ -90,6 +90,7 @@ export function addTask(
     finishedAt: null,
     asOf: state.clock,
     lastActionUuid: null,
+    awaitsReplacement: false,
     lines: lines.map(line => buildLine(type, line)),
     items: indexById(lines.map(({ item }) => item)),
     locations,

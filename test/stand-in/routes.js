@@ -10,7 +10,7 @@ const NOT_FOUND = buildErrorAnswer(404, 'not_found', 'That was not found.');
 function verifyCode(state, { email, code }) {
   const user = state.users.find(candidate => candidate.email === email);
   if (code !== SIGN_IN_CODE) {
-    return buildErrorAnswer(401, 'invalid_code', 'That code is wrong or has expired.');
+    return buildErrorAnswer(401, 'wrong_code', 'That code is not right. Check the latest e-mail.');
   }
   return user
     ? buildAnswer(createSession(state, user))
@@ -73,7 +73,9 @@ const SESSION_ROUTES = {
 export function routeRequest(state, request) {
   const { method, path, token, body } = request;
   if (path === '/health' || path === '/auth/start') {
-    return buildAnswer(path === '/health' ? { status: 'ok' } : { sent: true });
+    return buildAnswer(
+      path === '/health' ? { status: 'ok', service: 'shelfhand' } : { sent: true },
+    );
   }
   if (path === '/auth/verify') {
     return verifyCode(state, body);

@@ -22,13 +22,13 @@ const APPEARANCES = {
   },
 };
 
-function Banner({ icon, tone, title, rounded }) {
+function Banner({ icon, tone, title, rounded, style }) {
   const colors = useColors();
   const queuedCount = useSelector(selectQueuedCount);
   return (
     <View
       role={tone === 'bad' ? 'alert' : 'status'}
-      style={[{ backgroundColor: colors[`${tone}Tint`] }, rounded && styles.rounded]}
+      style={[{ backgroundColor: colors[`${tone}Tint`] }, rounded && styles.rounded, style]}
     >
       <ContentColumn style={styles.content}>
         <Icon icon={icon} size={20} color={tone} />
@@ -47,9 +47,9 @@ function Banner({ icon, tone, title, rounded }) {
 }
 
 /** Says why work is not reaching the server and how much is waiting. Empty when all is well. */
-export const OfflineBanner = memo(function OfflineBanner({ rounded = false }) {
+export const OfflineBanner = memo(function OfflineBanner(props) {
   const appearance = useSelector(state => APPEARANCES[selectSyncState(state)]);
-  return appearance ? <Banner {...appearance} rounded={rounded} /> : null;
+  return appearance ? <Banner {...appearance} {...props} /> : null;
 });
 
 const styles = StyleSheet.create({

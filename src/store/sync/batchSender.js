@@ -1,7 +1,9 @@
 import { MAX_NOTE_LENGTH, MAX_SYNC_ACTIONS } from '@shelfhand/domain/limits.js';
 import { ApiError } from '../../api/ApiError.js';
+import { splitIntoChunks } from './chunks.js';
 
 const MIN_BATCH_SIZE_AFTER_TIMEOUT = 20;
+const OUTCOMES_PER_DISPATCH = 20;
 const MAX_SOLO_REFUSALS = 3;
 const BAD_REQUEST_STATUSES = [400, 413, 422];
 const UNSENDABLE_MESSAGE = 'The phone could not send this action. Your supervisor has been told.';
@@ -55,6 +57,16 @@ export function createBatchSender({ request, journal }) {
       : results;
   }
 
+  /** Each outcome costs a step, so a long batch is recorded in parts that let a scan in between. */
+  async function recordOutcomes(actions) {
+    for (const [index, chunk] of splitIntoChunks(actions, OUTCOMES_PER_DISPATCH).entries()) {
+      if (index > 0) {
+        await new Promise(resolve => setTimeout(resolve, 0));
+      }
+      journal.recordOutcomes(chunk);
+    }
+  }
+
   return async function sendBatch() {
     const batch = journal.getQueue().slice(0, batchSize);
     const results = await postBatch(batch).catch(error => {
@@ -66,7 +78,7 @@ export function createBatchSender({ request, journal }) {
     });
     const retryIndex = results.findIndex(isRetryable);
     const answers = retryIndex === -1 ? results : results.slice(0, retryIndex);
-    journal.recordOutcomes(
+    await recordOutcomes(
       answers.map((result, index) => ({ ...batch[index], outcome: buildOutcome(result) })),
     );
     if (retryIndex !== -1) {

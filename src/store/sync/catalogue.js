@@ -1,4 +1,5 @@
 import { buildStorageKey } from '../storageVersion.js';
+import { splitIntoChunks } from './chunks.js';
 
 // 100,000 items make about 35 kB a bucket.
 const BUCKET_COUNT = 1021;
@@ -16,12 +17,6 @@ function getBucketIndex(key) {
 
 function parseBucket(json) {
   return json ? JSON.parse(json) : [];
-}
-
-function splitIntoChunks(values, size) {
-  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
-    values.slice(index * size, (index + 1) * size),
-  );
 }
 
 /**

@@ -70,7 +70,13 @@ export function startSyncEngine({ store, api, platform, scope }) {
     credentials: { token, warehouseId },
     onTopic: topic => topicHandlers[topic]?.(),
     // This finds out why the socket closed, and it polls on a network that blocks WebSockets.
-    onDisconnect: workSync.scheduleRefresh,
+    onDisconnect() {
+      topicHandlers.work();
+      if (store.getState().connection.isOnline) {
+        topicHandlers.codes();
+        topicHandlers.board();
+      }
+    },
   });
   syncNow();
 

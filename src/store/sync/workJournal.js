@@ -66,7 +66,8 @@ export function createWorkJournal({ store, storage, scope, signal }) {
   }
 
   return {
-    getQueue: () => getWork().queue,
+    // Once aborted, the store's queue belongs to the next session.
+    getQueue: () => (signal.aborted ? [] : getWork().queue),
 
     async restore() {
       try {
@@ -91,6 +92,9 @@ export function createWorkJournal({ store, storage, scope, signal }) {
     },
 
     recordOutcomes(actions) {
+      if (signal.aborted) {
+        return;
+      }
       const outcomes = Object.fromEntries(actions.map(({ id, outcome }) => [id, outcome]));
       store.dispatch(actionsSettled({ scope, outcomes }));
       markSettled(Object.keys(outcomes));

@@ -11,7 +11,7 @@ import {
   workReceived,
   workRestored,
 } from './events.js';
-import { buildTaskView, foldOutcomes, replayAction } from './replay.js';
+import { buildTaskView, foldOutcomes, replayAction, stampFinishTime } from './replay.js';
 
 const MAX_FINISHED_TASKS = 100;
 const MAX_REJECTIONS = 100;
@@ -110,7 +110,9 @@ function queueAction(state, { action }, meta) {
     return state;
   }
   const previousTask = state.tasks[action.taskId];
-  const task = meta?.task ?? (previousTask && replayAction(previousTask, action));
+  const task = meta?.task
+    ? stampFinishTime(meta.task, action)
+    : previousTask && replayAction(previousTask, action);
   return {
     ...state,
     queue: [...state.queue, action],

@@ -10,6 +10,11 @@ export function listUnappliedActions(task, queue) {
   return actions.slice(actions.findIndex(({ id }) => id === task.lastActionUuid) + 1);
 }
 
+/** A task finished offline shows the device's time. */
+export function stampFinishTime(task, { createdAt }) {
+  return task.status === 'done' && !task.finishedAt ? { ...task, finishedAt: createdAt } : task;
+}
+
 /** Steps a PendingAction again, with the catalogue entries that it was first judged by. */
 export function replayAction(task, pendingAction) {
   const { action } = parseActionRequest(pendingAction);
@@ -17,7 +22,8 @@ export function replayAction(task, pendingAction) {
     return task;
   }
   const codeEntries = new Map(pendingAction.codeEntries);
-  return stepTask(task, action, key => codeEntries.get(key)).task;
+  const outcome = stepTask(task, action, key => codeEntries.get(key));
+  return stampFinishTime(outcome.task, pendingAction);
 }
 
 /** Returns the phone's view of a task: the server's copy with the queue stepped over it. */

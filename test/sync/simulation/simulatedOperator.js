@@ -1,0 +1,123 @@
+import assert from 'node:assert/strict';
+import { createTestSession } from '../../support/warehouse.js';
+import { createServerPlatform, startSignedInPhone } from '../serverPhone.js';
+import { createFaultyNetwork } from './faultyNetwork.js';
+import { chooseAction } from './operatorActions.js';
+import { createRandom } from './random.js';
+
+const YEAR_MS = 365 * 24 * 60 * 60 * 1000;
+
+/** Runs the synchronous `work` with `Date` shifted, so the server in this process is unaffected. */
+function runWithClockOffset(offsetMs, work) {
+  const SystemDate = Date;
+  globalThis.Date = class extends SystemDate {
+    constructor(...args) {
+      super(...(args.length > 0 ? args : [Date.now()]));
+    }
+
+    static now() {
+      return SystemDate.now() + offsetMs;
+    }
+  };
+  try {
+    return work();
+  } finally {
+    globalThis.Date = SystemDate;
+  }
+}
+
+/** What an operator can see of a task's progress, in a form that compares across JSON. */
+export function summariseProgress({ status, lines }) {
+  return `${status}: ${lines.map(line => `${line.id} ${line.qtyDone} ${line.status}`).join(', ')}`;
+}
+
+/** An operator who works through their tasks on the app's real store, on an unreliable phone. */
+export async function startSimulatedOperator({ server, person, seed, masterData, history }) {
+  const random = createRandom(seed);
+  const network = createFaultyNetwork(createRandom(`${seed}/network`), history.countEvent);
+  const platform = createServerPlatform(server, network);
+  let phone = observe(await startSignedInPhone(platform, person));
+  let clockOffsetMs = 0;
+  let offlineStepsLeft = 0;
+  let taskId = null;
+
+  function observe(startedPhone) {
+    startedPhone.store.subscribe(() => {
+      const { rejections, conflicts } = startedPhone.store.getState().work;
+      rejections.forEach(({ id }) => history.rejectedIds.add(id));
+      conflicts.forEach(conflict => history.disturbedTaskIds.add(conflict.taskId));
+    });
+    return startedPhone;
+  }
+
+  const deviceFaults = {
+    async restart() {
+      phone = observe(await phone.restart());
+    },
+    deadSpot() {
+      offlineStepsLeft = random.getInteger(5, 250);
+    },
+    wrongClock() {
+      clockOffsetMs = random.getInteger(-20 * YEAR_MS, 20 * YEAR_MS);
+    },
+    async endedSession() {
+      await person.post('/auth/sign-out');
+      await phone.syncNow();
+      phone.stop();
+      person = await createTestSession(server, { ...person, userId: person.id });
+      phone = observe(await startSignedInPhone(platform, person));
+    },
+  };
+
+  function performAction(task) {
+    if (history.progressByTaskId.has(task.id) && history.isUndisturbed(task)) {
+      assert.equal(summariseProgress(task), history.progressByTaskId.get(task.id));
+    }
+    const action = chooseAction(task, random, masterData);
+    const verdict = runWithClockOffset(clockOffsetMs, () => phone.perform(task.id, action));
+    if (verdict.result === 'ok' || action.type === 'scan') {
+      const { id } = phone.getQueue().at(-1);
+      history.actions.push({ id, taskId: task.id, type: action.type, result: verdict.result });
+      history.progressByTaskId.set(task.id, summariseProgress(phone.getTask(task.id)));
+    }
+    return verdict;
+  }
+
+  return {
+    id: person.id,
+    getPhone: () => phone,
+    fetchWork: () => person.get('/work'),
+
+    /** Takes one step. Resolves to false if there was nothing to do. */
+    async takeStep() {
+      if (random.hasChance(0.02)) {
+        const name = random.pickOne(Object.keys(deviceFaults));
+        history.countEvent(name);
+        await deviceFaults[name]();
+      }
+      const { tasks } = phone.getWork();
+      const task = tasks.find(({ id }) => id === taskId) ?? random.pickOne(tasks);
+      offlineStepsLeft = task ? Math.max(offlineStepsLeft - 1, 0) : 0;
+      network.setOnline(offlineStepsLeft === 0);
+      // Nobody works this fast, so "Try now" stands in for the time that a back-off would take.
+      if (!task || random.hasChance(0.05)) {
+        await phone.syncNow();
+      } else {
+        const isRefused = performAction(task).result !== 'ok';
+        taskId = isRefused && random.hasChance(0.3) ? null : task.id;
+        if (random.hasChance(0.1)) {
+          phone.syncNow();
+        }
+      }
+      taskId = random.hasChance(0.02) ? null : taskId;
+      return Boolean(task);
+    },
+
+    async drainQueue() {
+      await network.recover();
+      do {
+        await phone.syncNow();
+      } while (phone.getQueue().length > 0 && !phone.getStatus().syncError);
+    },
+  };
+}
