@@ -4,6 +4,7 @@ import { counts, discrepancies, items, locations, tasks } from '../db/schema/ind
 import { matchSearch } from '../db/search.js';
 import { createNotFoundError } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
+import { listRemedies } from './remedies.js';
 
 const NEWEST_FIRST = [
   [discrepancies.createdAt, 'desc'],
@@ -81,7 +82,7 @@ export async function getDiscrepancy(db, actor, discrepancyId) {
   if (!discrepancy) {
     throw createNotFoundError('discrepancy');
   }
-  return discrepancy;
+  return { ...discrepancy, remedies: await listRemedies(db, discrepancy) };
 }
 
 /** Counts what waits for a supervisor's decision. */

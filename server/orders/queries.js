@@ -5,6 +5,7 @@ import { matchSearch } from '../db/search.js';
 import { createNotFoundError } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { findOrderShipment } from '../shipments/queries.js';
+import { attachItemTotals } from '../stock/totals.js';
 import { PURCHASE_ORDER, SALES_ORDER } from './kinds.js';
 
 async function attachLines(db, { lineTable }, orders) {
@@ -22,6 +23,14 @@ async function attachLines(db, { lineTable }, orders) {
     .where(inArray(orderId, listIds(orders)))
     .orderBy(position);
   return attachChildren(orders, 'lines', lines);
+}
+
+async function attachAvailability(db, lines) {
+  const totals = await attachItemTotals(
+    db,
+    lines.map(line => ({ id: line.itemId })),
+  );
+  return lines.map((line, index) => ({ ...line, qtyAvailable: totals[index].qtyAvailable }));
 }
 
 /** Lists orders of one kind, newest first. */
@@ -57,10 +66,11 @@ export async function getOrder(db, actor, kind, orderId) {
     throw createNotFoundError(kind.noun);
   }
   const [order] = await attachLines(db, kind, rows);
+  const lines = await attachAvailability(db, order.lines);
   if (kind === SALES_ORDER) {
-    return { ...order, shipment: await findOrderShipment(db, actor, orderId) };
+    return { ...order, lines, shipment: await findOrderShipment(db, actor, orderId) };
   }
-  return order;
+  return { ...order, lines };
 }
 
 export function getPurchaseOrder(db, actor, orderId) {

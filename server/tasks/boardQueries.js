@@ -117,7 +117,7 @@ export async function getBoardSummary(db, actor) {
   };
 }
 
-/** Lists everyone who can be given a task, with their unfinished work; operators come first. */
+/** Lists the active operators by name, with their unfinished work. */
 export async function listWorkloads(db, { warehouseId }) {
   const openLineCount = db.$count(
     taskLines,
@@ -127,15 +127,21 @@ export async function listWorkloads(db, { warehouseId }) {
     .select({
       id: memberships.userId,
       displayName: memberships.displayName,
-      role: memberships.role,
+
       taskCount: count(tasks.id),
       inProgressCount: countWhere(eq(tasks.status, 'in_progress')),
       openLineCount: sql`sum(${openLineCount})`.mapWith(Number),
     })
     .from(memberships)
     .leftJoin(tasks, and(eq(tasks.assigneeId, memberships.userId), matchActiveTasks(warehouseId)))
-    .where(and(eq(memberships.warehouseId, warehouseId), memberships.active))
+    .where(
+      and(
+        eq(memberships.warehouseId, warehouseId),
+        eq(memberships.role, 'operator'),
+        memberships.active,
+      ),
+    )
     .groupBy(memberships.warehouseId, memberships.userId)
-    .orderBy(memberships.role, memberships.displayName);
+    .orderBy(memberships.displayName);
   return { data, next: null };
 }

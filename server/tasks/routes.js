@@ -39,7 +39,7 @@ export const taskRoutes = [
   {
     method: 'get',
     path: '/workloads',
-    summary: 'List everyone who can be given a task, with their unfinished work',
+    summary: 'List the active operators with their unfinished work',
     access: 'supervisor',
     handle: ({ db, actor }) => listWorkloads(db, actor),
   },

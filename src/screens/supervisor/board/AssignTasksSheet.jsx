@@ -1,7 +1,7 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { showToast } from '../../../components/toast.jsx';
 import { useResource } from '../../../hooks/useResource.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { formatCount } from '../../../utils/text.js';
 import { AssigneeSheet } from './AssigneeSheet.jsx';
 import { formatTaskTitle } from './taskText.js';
 

@@ -1,4 +1,3 @@
-import { ROLE_LABELS } from '@shelfhand/domain/vocabulary.js';
 import { useState } from 'react';
 import { List } from '../../../components/List.jsx';
 import { OptionRow } from '../../../components/OptionRow.jsx';
@@ -8,25 +7,20 @@ import { Sheet } from '../../../components/Sheet.jsx';
 import { Stack } from '../../../components/Stack.jsx';
 import { useResource } from '../../../hooks/useResource.js';
 import { NO_MATCHES } from '../records/SearchBar.jsx';
-import { joinParts } from '../records/text.js';
 import { describeWorkload } from './taskText.js';
 
 const MIN_PEOPLE_FOR_SEARCH = 9;
 
-/** Operators first; among them, first those whose picks cannot hint at a count's stock levels. */
+/** Puts first the operators whose picks cannot hint at a count's stock levels. */
 function listAssigneeOptions(people, heldPicks) {
   const pickerIds = new Set(heldPicks.map(pick => pick.assigneeId));
-  const getRank = person => (person.role === 'supervisor' ? 2 : Number(pickerIds.has(person.id)));
   return [...people]
-    .sort((left, right) => getRank(left) - getRank(right))
+    .sort((left, right) => Number(pickerIds.has(left.id)) - Number(pickerIds.has(right.id)))
     .map(person => ({
       value: person.id,
       label: person.displayName,
-      description: joinParts(
-        person.role === 'supervisor' && ROLE_LABELS.supervisor,
-        describeWorkload(person),
-      ),
-      badge: pickerIds.has(person.id) && { label: 'Picks here', tone: 'warning' },
+      description: describeWorkload(person),
+      badge: pickerIds.has(person.id) && { label: 'Has a pick here', tone: 'warning' },
     }));
 }
 

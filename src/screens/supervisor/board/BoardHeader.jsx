@@ -1,9 +1,9 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import Activity from 'lucide-react-native/icons/activity';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { HomeHeader } from '../../../components/HomeHeader.jsx';
 import { StatTile } from '../../../components/StatTile.jsx';
-import { formatCount } from '../../../utils/text.js';
 import { DEFAULT_FILTERS } from './BoardFilters.jsx';
 
 const TILES = [

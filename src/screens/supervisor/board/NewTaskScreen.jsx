@@ -1,63 +1,75 @@
-import { TASK_TYPE_LABELS } from '@shelfhand/domain/vocabulary.js';
+import { TASK_TYPE_LABELS, TASK_TYPES } from '@shelfhand/domain/vocabulary.js';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useState } from 'react';
-import { FilterChip } from '../../../components/FilterChip.jsx';
+import { ChipGroup } from '../../../components/ChipGroup.jsx';
+import { Icon } from '../../../components/Icon.jsx';
 import { List } from '../../../components/List.jsx';
 import { PageHeader } from '../../../components/PageHeader.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { Section } from '../../../components/Section.jsx';
 import { TaskCard } from '../../../components/TaskCard.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { listFilterOptions } from '../records/options.js';
+import { ORDER_KINDS } from '../orders/orderKinds.js';
 import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
 import { ReleaseSheet } from './ReleaseSheet.jsx';
 import { formatTaskTitle } from './taskText.js';
 
-const TYPE_OPTIONS = listFilterOptions('All types', TASK_TYPE_LABELS).filter(
-  option => option.value !== 'count',
-);
+const TYPE_OPTIONS = TASK_TYPES.map(type => ({ value: type, label: TASK_TYPE_LABELS[type] }));
+
+const EMPTY_MESSAGES = {
+  receive: 'Open purchase orders appear here, and those with a balance to receive.',
+  putaway: 'A put-away follows each receipt by itself. Only a cancelled one appears here.',
+  pick: 'Open sales orders appear here.',
+  pack: 'A pack task follows each pick by itself. Only a cancelled one appears here.',
+  handover: 'A handover follows packing by itself. Only a cancelled one appears here.',
+};
+
+const ORDER_KINDS_BY_TYPE = { receive: ORDER_KINDS.purchase, pick: ORDER_KINDS.sales };
 
 /** Offers the work that has no task yet: unreleased orders, and what a cancelled task left. */
 export function NewTaskScreen({ navigation }) {
   const search = useSearch();
-  const [type, setType] = useState(null);
+  const [type, setType] = useState('pick');
   const [chosenSource, setChosenSource] = useState(null);
   const sources = usePagedList('/task-sources', { type, q: search.query });
+  const orderKind = ORDER_KINDS_BY_TYPE[type];
   const nothingWaiting = {
     drawing: 'orders',
     title: 'No order is waiting',
-    message: 'An order appears here until its next step has a task.',
-    action: { label: 'Go to Orders', onPress: () => navigation.navigate('Orders') },
+    message: EMPTY_MESSAGES[type],
+    action: orderKind && {
+      label: `New ${orderKind.noun}`,
+      onPress: () => navigation.replace('OrderForm', { kind: orderKind.name }),
+    },
   };
+
+  function selectType(nextType) {
+    if (nextType === 'count') {
+      navigation.replace('NewCount');
+    } else {
+      setType(nextType);
+    }
+  }
 
   return (
     <Screen scroll={false} header={<PageHeader title="New task" />}>
       <List
         source={sources}
-        getKey={source => `${source.type} ${source.sourceId}`}
         renderRow={source => (
           <TaskCard
             type={source.type}
             title={formatTaskTitle(source)}
             subtitle={source.partyName}
+            trailing={<Icon icon={ChevronRight} size={20} color="muted" />}
             onPress={() => setChosenSource(source)}
           />
         )}
         header={
           <>
-            <TaskCard
-              type="count"
-              title="Count stock"
-              subtitle="Choose items, locations or both"
-              onPress={() => navigation.replace('NewCount')}
-            />
-            <Section title="Waiting for a task">
-              <SearchBar search={search} placeholder="Search">
-                <FilterChip label="Type" options={TYPE_OPTIONS} value={type} onChange={setType} />
-              </SearchBar>
-            </Section>
+            <ChipGroup label="Type" options={TYPE_OPTIONS} value={type} onChange={selectType} />
+            <SearchBar search={search} placeholder="Search orders" />
           </>
         }
-        empty={type || search.query ? NO_MATCHES : nothingWaiting}
+        empty={search.query ? NO_MATCHES : nothingWaiting}
       />
       {chosenSource && (
         <ReleaseSheet

@@ -64,7 +64,13 @@ export function ReleaseSheet({ title, submitLabel, path, body, onReleased, onClo
   }
 
   async function releaseInPart() {
-    await createTask({ ...form.getValues(), allowPartial: true });
+    try {
+      await createTask({ ...form.getValues(), allowPartial: true });
+    } catch (error) {
+      throw error.code === 'insufficient_stock'
+        ? new Error('Nothing on this order is in stock yet.')
+        : error;
+    }
     onClose();
   }
 

@@ -49,7 +49,7 @@ function listSetupSteps(setup) {
       description: 'Its task appears here and on the operator’s phone.',
       icon: FileText,
       isDone: false,
-      route: setup.hasOrders ? ['NewTask'] : ['Orders', { kind: 'purchase' }],
+      route: ['Orders', { kind: 'purchase' }],
     },
   ];
 }

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@shelfhand/domain/messages.js';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { Button } from '../../../components/Button.jsx';
@@ -6,7 +7,6 @@ import { FloatingButton } from '../../../components/FloatingButton.jsx';
 import { Footer } from '../../../components/Footer.jsx';
 import { List } from '../../../components/List.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { formatCount } from '../../../utils/text.js';
 import { NO_MATCHES, useSearch } from '../records/SearchBar.jsx';
 import { AssignTasksSheet } from './AssignTasksSheet.jsx';
 import { BoardFilters } from './BoardFilters.jsx';

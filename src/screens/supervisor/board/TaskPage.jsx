@@ -1,11 +1,11 @@
 import { getLineProgress } from '@shelfhand/domain/flows/lines.js';
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { TASK_STATUS_LABELS } from '@shelfhand/domain/vocabulary.js';
 import { useState } from 'react';
 import { Button } from '../../../components/Button.jsx';
 import { Footer } from '../../../components/Footer.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { useResource } from '../../../hooks/useResource.js';
-import { formatCount } from '../../../utils/text.js';
 import { ParcelCard } from '../handovers/ParcelCard.jsx';
 import { RecordLoader, RecordScreen, RecordTabs } from '../records/RecordScreen.jsx';
 import { usePolling } from '../records/usePolling.js';

@@ -1,3 +1,4 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { TASK_TYPE_LABELS, TASK_TYPES } from '@shelfhand/domain/vocabulary.js';
 import { View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
@@ -6,7 +7,6 @@ import { Row } from '../../../components/Row.jsx';
 import { Stack } from '../../../components/Stack.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { createStyles, radius, spacing, useColors } from '../../../theme/index.js';
-import { formatCount } from '../../../utils/text.js';
 
 const RING_SIZE = 88;
 const RING_WIDTH = 10;

@@ -24,8 +24,7 @@ export function TodayScreen() {
   const dates = useDates();
   const now = useNow();
   const resource = useResource('/board');
-  const people = useResource('/workloads').data?.data ?? [];
-  const operators = people.filter(person => person.role === 'operator' || person.taskCount > 0);
+  const operators = useResource('/workloads').data?.data ?? [];
   return (
     <RecordLoader resource={resource} title="Today">
       {summary => (

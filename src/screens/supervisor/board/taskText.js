@@ -1,4 +1,5 @@
 import { getLineProgress } from '@shelfhand/domain/flows/lines.js';
+import { formatCount } from '@shelfhand/domain/messages.js';
 import {
   ACTIVE_TASK_STATUSES,
   DEFAULT_PRIORITY,
@@ -6,7 +7,6 @@ import {
   TASK_STATUS_LABELS,
   TASK_TYPE_LABELS,
 } from '@shelfhand/domain/vocabulary.js';
-import { formatCount } from '../../../utils/text.js';
 import { formatReason } from '../discrepancies/discrepancyText.js';
 import { joinParts } from '../records/text.js';
 

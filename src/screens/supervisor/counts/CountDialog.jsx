@@ -1,4 +1,4 @@
-import { formatCount } from '../../../utils/text.js';
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { AssignTasksSheet } from '../board/AssignTasksSheet.jsx';
 import { FollowUpTaskSheet } from '../board/FollowUpTaskSheet.jsx';
 import { CommandDialog } from '../records/CommandDialog.jsx';

@@ -1,9 +1,9 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import { useEffect, useState } from 'react';
 import { Notice } from '../../../components/Notice.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useApiClient } from '../../../hooks/useApiClient.js';
-import { formatCount } from '../../../utils/text.js';
 import { joinParts } from '../records/text.js';
 import { getCountLineKey } from './countText.js';
 import { HeldPicksNotice } from './HeldPicksNotice.jsx';

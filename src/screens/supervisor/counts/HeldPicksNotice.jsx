@@ -1,6 +1,6 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { Notice } from '../../../components/Notice.jsx';
 import { TASK_TYPE_ICONS } from '../../../components/TaskTypeIcon.jsx';
-import { formatCount } from '../../../utils/text.js';
 import { summariseNames } from '../records/text.js';
 
 const MAX_LISTED_PICKS = 5;

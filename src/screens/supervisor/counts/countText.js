@@ -1,5 +1,5 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { COUNT_STATUS_LABELS } from '@shelfhand/domain/vocabulary.js';
-import { formatCount } from '../../../utils/text.js';
 
 const STATUS_TONES = {
   open: 'neutral',

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -67,6 +68,40 @@ function RefusalCard({ refusal }) {
   );
 }
 
+function RelatedWork({ discrepancy }) {
+  const navigation = useNavigation();
+  const { countId, restTaskId } = discrepancy.details;
+  const openTask = taskId => navigation.navigate('BoardTask', { taskId });
+  return (
+    <MenuGroup>
+      {restTaskId && (
+        <MenuRow
+          icon={Check}
+          tone="good"
+          label="Pick for the rest"
+          description="Created"
+          onPress={() => openTask(restTaskId)}
+        />
+      )}
+      {countId && (
+        <MenuRow
+          icon={Check}
+          tone="good"
+          label="Count of this location"
+          description="Opened"
+          onPress={() => navigation.navigate('CountReview', { countId })}
+        />
+      )}
+      <MenuRow
+        icon={ScanBarcode}
+        label={formatTaskTitle({ type: discrepancy.taskType, ref: discrepancy.ref })}
+        description="The task and its scans"
+        onPress={() => openTask(discrepancy.taskId)}
+      />
+    </MenuGroup>
+  );
+}
+
 function DiscrepancyView({ resource, discrepancy }) {
   const navigation = useNavigation();
   const dates = useDates();
@@ -105,14 +140,7 @@ function DiscrepancyView({ resource, discrepancy }) {
           </Notice>
         )}
         <RemedyMenu remedies={discrepancy.remedies} onChoose={setDialog} />
-        <MenuGroup>
-          <MenuRow
-            icon={ScanBarcode}
-            label={formatTaskTitle({ type: taskType, ref: discrepancy.ref })}
-            description="The task and its scans"
-            onPress={() => navigation.navigate('BoardTask', { taskId })}
-          />
-        </MenuGroup>
+        <RelatedWork discrepancy={discrepancy} />
         {refusals.length > 0 && <Section title="Not booked" />}
       </RecordScreen>
       <RemedyDialog name={dialog} discrepancy={discrepancy} onClose={() => setDialog(null)} />

@@ -1,4 +1,5 @@
 import { getScanText } from '@shelfhand/domain/barcodes/codeKeys.js';
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { useState } from 'react';
 import { List } from '../../../components/List.jsx';
 import { PageHeader } from '../../../components/PageHeader.jsx';
@@ -7,7 +8,6 @@ import { TaskCard } from '../../../components/TaskCard.jsx';
 import { useDates } from '../../../hooks/useDates.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { useScanTarget } from '../../../scanning/useScanTarget.js';
-import { formatCount } from '../../../utils/text.js';
 import { ListScreen } from '../records/ListScreen.jsx';
 import { SearchBar, useSearch } from '../records/SearchBar.jsx';
 import { joinParts } from '../records/text.js';

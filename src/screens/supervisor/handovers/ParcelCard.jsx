@@ -1,8 +1,8 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { formatQuantity, sumQuantities } from '@shelfhand/domain/quantities.js';
 import Package from 'lucide-react-native/icons/package';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { formatCount } from '../../../utils/text.js';
 import { joinParts } from '../records/text.js';
 
 /** Formats as "3 parcels · 7.5 kg". */

@@ -1,4 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { formatCount } from '@shelfhand/domain/messages.js';
 import Plus from 'lucide-react-native/icons/plus';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useEffect, useRef, useState } from 'react';
@@ -19,7 +20,6 @@ import { showToast } from '../../../components/toast.jsx';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useResource } from '../../../hooks/useResource.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { formatCount } from '../../../utils/text.js';
 import { FormFooter } from '../records/FormFooter.jsx';
 import { RecordLoader } from '../records/RecordScreen.jsx';
 import { ORDER_KINDS } from './orderKinds.js';

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@shelfhand/domain/messages.js';
 import Plus from 'lucide-react-native/icons/plus';
 import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
@@ -9,7 +10,6 @@ import { List } from '../../../components/List.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Tabs } from '../../../components/Tabs.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { formatCount } from '../../../utils/text.js';
 import { ListScreen } from '../records/ListScreen.jsx';
 import { listFilterOptions } from '../records/options.js';
 import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';

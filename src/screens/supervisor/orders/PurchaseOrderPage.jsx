@@ -1,3 +1,4 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { formatQuantity, subtractQuantities } from '@shelfhand/domain/quantities.js';
 import { useState } from 'react';
 import { Button } from '../../../components/Button.jsx';
@@ -5,7 +6,6 @@ import { Footer } from '../../../components/Footer.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { useResource } from '../../../hooks/useResource.js';
-import { formatCount } from '../../../utils/text.js';
 import { ReleaseSheet } from '../board/ReleaseSheet.jsx';
 import { isActiveTask } from '../board/taskText.js';
 import { CommandDialog } from '../records/CommandDialog.jsx';

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import { formatCount } from '@shelfhand/domain/messages.js';
 import { formatQuantity, subtractQuantities } from '@shelfhand/domain/quantities.js';
 import { StyleSheet } from 'react-native';
 import { Notice } from '../../../components/Notice.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { useDates } from '../../../hooks/useDates.js';
-import { formatCount } from '../../../utils/text.js';
 import { describeParcels } from '../handovers/ParcelCard.jsx';
 import { FactCard } from '../records/FactCard.jsx';
 import { FigureCard } from '../records/FigureCard.jsx';

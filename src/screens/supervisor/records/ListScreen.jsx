@@ -3,7 +3,7 @@ import { SplitView } from '../../../components/SplitView.jsx';
 import { OfflineBanner } from '../../../components/sync/OfflineBanner.jsx';
 
 /** A list, with the selected row's `detail` beside it in a wide window. */
-export function ListScreen({ header, detail, placeholder, children }) {
+export function ListScreen({ header, footer, detail, placeholder, children }) {
   const fullHeader = (
     <>
       {header}
@@ -11,7 +11,7 @@ export function ListScreen({ header, detail, placeholder, children }) {
     </>
   );
   return (
-    <Screen scroll={false} width="full" header={fullHeader}>
+    <Screen scroll={false} width="full" header={fullHeader} footer={footer}>
       <SplitView list={children} detail={detail} placeholder={placeholder} />
     </Screen>
   );
