@@ -1,15 +1,16 @@
 // Each function loads what is to be labelled and returns labels for pdf/labelPages.js.
 import { MAX_LABELS } from '@shelfhand/domain/labels.js';
 import { ZONE_LABELS } from '@shelfhand/domain/vocabulary.js';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { items, locations } from '../db/schema/index.js';
+import { matchAny } from '../db/statements.js';
 import { createRuleError } from '../http/errors.js';
 
 const TOTE_NUMBER_LENGTH = 3;
 
 /** Loads the rows with `ids`, or all active rows up to one past the label limit. */
 async function loadRecords(db, actor, table, ids, sortColumns) {
-  const selection = ids ? sql`${table.id} = any(${sql.param(ids)})` : eq(table.active, true);
+  const selection = ids ? matchAny(table.id, ids) : eq(table.active, true);
   const records = await db
     .select()
     .from(table)
