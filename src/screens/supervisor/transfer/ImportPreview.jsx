@@ -1,0 +1,81 @@
+import { StyleSheet } from 'react-native';
+import { Card } from '../../../components/Card.jsx';
+import { LabelValue } from '../../../components/LabelValue.jsx';
+import { Notice } from '../../../components/Notice.jsx';
+import { RecordCard } from '../../../components/RecordCard.jsx';
+import { Row } from '../../../components/Row.jsx';
+import { Section } from '../../../components/Section.jsx';
+import { Text } from '../../../components/Text.jsx';
+import { formatNumber } from './importKinds.js';
+
+const ACTION_BADGES = {
+  create: { label: 'New', tone: 'good' },
+  update: { label: 'Update', tone: 'warning' },
+  none: { label: 'No change', tone: 'neutral' },
+};
+
+export function ImportTotals({ answer }) {
+  const totals = [
+    ['New', answer.createdCount],
+    ['Updated', answer.updatedCount],
+    ['Unchanged', answer.unchangedCount],
+  ];
+  return (
+    <Card>
+      <Row wrap>
+        {totals.map(([label, count]) => (
+          <LabelValue
+            key={label}
+            large
+            label={label}
+            value={formatNumber(count)}
+            style={styles.total}
+          />
+        ))}
+      </Row>
+    </Card>
+  );
+}
+
+export function ImportPreview({ answer, subject }) {
+  const { createdCount, updatedCount, unchangedCount, preview, ignoredColumns, sheetName } = answer;
+  const hiddenCount = createdCount + updatedCount + unchangedCount - preview.length;
+  return (
+    <>
+      {createdCount + updatedCount > 0 ? (
+        <Notice role="status" tone="good" title={`Ready to import ${subject}`}>
+          No faults found. Nothing is saved yet.
+        </Notice>
+      ) : (
+        <Notice role="status" title="Nothing to import">
+          Everything in this file is already here.
+        </Notice>
+      )}
+      <ImportTotals answer={answer} />
+      {ignoredColumns.length > 0 && (
+        <Notice tone="warning" title="Columns left out">
+          {ignoredColumns.join(', ')}
+        </Notice>
+      )}
+      <Section title={sheetName ? `Preview of the sheet “${sheetName}”` : 'Preview'}>
+        {preview.map(({ row, action, title, details }) => (
+          <RecordCard
+            key={row}
+            title={title}
+            subtitle={[`Row ${row}`, ...details].join(' · ')}
+            badge={ACTION_BADGES[action]}
+          />
+        ))}
+        {hiddenCount > 0 && (
+          <Text variant="secondary" align="center">
+            and {formatNumber(hiddenCount)} more
+          </Text>
+        )}
+      </Section>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  total: { flexGrow: 1, minWidth: '30%' },
+});
