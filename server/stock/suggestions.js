@@ -1,0 +1,121 @@
+// Chooses where goods go: the staging location, and a shelf for each item of a put-away.
+import { ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
+import { and, eq, gt, inArray, ne, not, sql } from 'drizzle-orm';
+import { lockName } from '../db/locks.js';
+import { locations, stock, taskLines, tasks } from '../db/schema/index.js';
+import { matchAny } from '../db/statements.js';
+import { createRuleError } from '../http/errors.js';
+import { selectIsFrozen } from './expressions.js';
+
+const ITEM_COUNT = sql`(
+  select count(*) from stock where stock.location_id = locations.id and stock.qty_on_hand > 0
+)`.mapWith(Number);
+
+// Null in the array stands for every item.
+const FROZEN_ITEM_IDS = sql`array(
+  select item_id from freezes where freezes.location_id = locations.id and freezes.active
+)`;
+
+function matchActiveZone(warehouseId, zone) {
+  return and(eq(locations.warehouseId, warehouseId), eq(locations.zone, zone), locations.active);
+}
+
+/** Returns the id of the first active location in `zone`, or throws a 422 that names the zone. */
+export async function getFirstLocationId(db, warehouseId, zone) {
+  const [location] = await db
+    .select({ id: locations.id })
+    .from(locations)
+    .where(matchActiveZone(warehouseId, zone))
+    .orderBy(locations.pickSeq, locations.code)
+    .limit(1);
+  if (!location) {
+    throw createRuleError(`This warehouse has no active ${zone} location. Add one in Master Data.`);
+  }
+  return location.id;
+}
+
+async function findHoldingLocations(db, warehouseId, itemIds) {
+  const rows = await db
+    .selectDistinctOn([stock.itemId], { itemId: stock.itemId, locationId: stock.locationId })
+    .from(stock)
+    .innerJoin(locations, eq(locations.id, stock.locationId))
+    .where(
+      and(
+        matchAny(stock.itemId, itemIds),
+        gt(stock.qtyOnHand, 0),
+        matchActiveZone(warehouseId, 'storage'),
+        not(selectIsFrozen()),
+      ),
+    )
+    .orderBy(stock.itemId, locations.pickSeq, locations.code);
+  return new Map(rows.map(({ itemId, locationId }) => [itemId, locationId]));
+}
+
+/** Returns a Map from location id to the items that unfinished put-aways send there. */
+async function findSuggestedItems(db, warehouseId) {
+  const rows = await db
+    .select({
+      locationId: taskLines.toLocationId,
+      itemIds: sql`array_agg(distinct ${taskLines.itemId})`,
+    })
+    .from(tasks)
+    .innerJoin(taskLines, and(eq(taskLines.taskId, tasks.id), ne(taskLines.status, 'short')))
+    .where(
+      and(
+        eq(tasks.warehouseId, warehouseId),
+        inArray(tasks.status, ACTIVE_TASK_STATUSES),
+        eq(tasks.type, 'putaway'),
+      ),
+    )
+    .groupBy(taskLines.toLocationId);
+  return new Map(rows.map(({ locationId, itemIds }) => [locationId, itemIds]));
+}
+
+/** Lists shelves in pick sequence: enough empty ones if there are that many, else every shelf. */
+async function listCandidates(db, warehouseId, requiredCount) {
+  const selectShelves = condition =>
+    db
+      .select({ id: locations.id, itemCount: ITEM_COUNT, frozenItemIds: FROZEN_ITEM_IDS })
+      .from(locations)
+      .where(and(matchActiveZone(warehouseId, 'storage'), condition))
+      .orderBy(locations.pickSeq, locations.code);
+  const isFree = sql`
+    not exists (select from stock where stock.location_id = locations.id and qty_on_hand > 0)
+    and not exists (select from freezes where freezes.location_id = locations.id and freezes.active)`;
+  const freeShelves = await selectShelves(isFree).limit(requiredCount);
+  return freeShelves.length === requiredCount ? freeShelves : selectShelves();
+}
+
+/** Picks the first unfrozen shelf with the fewest other items, stocked or suggested. */
+function chooseShelf(shelves, suggestedItems, itemId) {
+  let best = { shelf: shelves[0], otherItemCount: Infinity };
+  for (const shelf of shelves) {
+    const isFrozen = shelf.frozenItemIds.some(id => id === null || id === itemId);
+    const otherSuggestedIds = suggestedItems.get(shelf.id)?.filter(id => id !== itemId) ?? [];
+    const otherItemCount = shelf.itemCount + otherSuggestedIds.length;
+    if (!isFrozen && otherItemCount < best.otherItemCount) {
+      best = { shelf, otherItemCount };
+    }
+  }
+  return best.shelf;
+}
+
+/** Returns a Map from each of `itemIds` to the storage location suggested for it. */
+export async function suggestLocations(db, warehouseId, itemIds) {
+  const locationIds = await findHoldingLocations(db, warehouseId, itemIds);
+  const unplacedIds = [...new Set(itemIds)].filter(itemId => !locationIds.has(itemId));
+  if (unplacedIds.length === 0) {
+    return locationIds;
+  }
+  await getFirstLocationId(db, warehouseId, 'storage');
+  // Two receipts that finish together must not both claim the same empty shelf.
+  await lockName(db, `suggestions ${warehouseId}`);
+  const suggestedItems = await findSuggestedItems(db, warehouseId);
+  const shelves = await listCandidates(db, warehouseId, unplacedIds.length + suggestedItems.size);
+  for (const itemId of unplacedIds) {
+    const { id } = chooseShelf(shelves, suggestedItems, itemId);
+    suggestedItems.set(id, [...(suggestedItems.get(id) ?? []), itemId]);
+    locationIds.set(itemId, id);
+  }
+  return locationIds;
+}
