@@ -153,3 +153,11 @@ export function buildConflictDetails(earlierRefusals, refusedActions) {
     instructions: listInstructions(refusedActions[0].task.type, refusals),
   };
 }
+
+/** Returns `task` with the line and the Finish that `refusedAction` holds up marked as such. */
+export function addRefusal(task, refusedAction) {
+  const { lineIds, blocksFinish, instructions } = buildConflictDetails([], [refusedAction]);
+  const { message } = refusedAction.verdict;
+  const conflict = { resolved: false, message, lineIds, blocksFinish, instructions };
+  return { ...task, conflicts: [...task.conflicts, conflict] };
+}

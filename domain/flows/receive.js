@@ -7,7 +7,13 @@ import {
   describeUnfinished,
   describeWrongKind,
 } from '../messages.js';
-import { formatItemQuantity, subtractQuantities, sumQuantities } from '../quantities.js';
+import {
+  floorQuantity,
+  formatItemQuantity,
+  multiplyQuantities,
+  subtractQuantities,
+  sumQuantities,
+} from '../quantities.js';
 import {
   fillLines,
   findLine,
@@ -23,6 +29,13 @@ import {
   refuseAction,
 } from './outcomes.js';
 import { formatAddedQuantity, getScanQuantity } from './scans.js';
+
+const OVER_RECEIPT_CAP = 1.1;
+
+/** Returns the most that all receipts of an order line may add up to. */
+export function getReceiptLimit(qtyExpected, unit) {
+  return floorQuantity(multiplyQuantities(qtyExpected, OVER_RECEIPT_CAP), unit);
+}
 
 /** Lists the lines that need a reason at Finish. `variance` is negative when short. */
 export function listVariances(task) {
