@@ -1,0 +1,64 @@
+import { useState } from 'react';
+import { FilterChip } from '../../../components/FilterChip.jsx';
+import { List } from '../../../components/List.jsx';
+import { RecordCard } from '../../../components/RecordCard.jsx';
+import { Row } from '../../../components/Row.jsx';
+import { usePagedList } from '../../../hooks/usePagedList.js';
+import { listFilterOptions } from '../records/options.js';
+import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
+import { ScanSearchField } from './ScanSearchField.jsx';
+
+const STATUS_OPTIONS = listFilterOptions('Any status', { true: 'Active', false: 'Inactive' });
+const INACTIVE_CARD_PROPS = { tone: 'neutral', badge: { label: 'Inactive' } };
+
+/** The searchable list of one kind. Its rows are checkboxes while `checkedIds` is an array. */
+export function RecordList({ kind, selectedId, checkedIds, onPress }) {
+  const search = useSearch();
+  const [filters, setFilters] = useState({});
+  const source = usePagedList(kind.path, { ...filters, q: search.query });
+  const isFiltered = Boolean(search.query) || Object.values(filters).some(Boolean);
+
+  const renderFilter = ({ name, ...props }) => (
+    <FilterChip
+      {...props}
+      value={filters[name] ?? null}
+      onChange={value => setFilters({ ...filters, [name]: value })}
+    />
+  );
+  const renderRecord = record => (
+    <RecordCard
+      {...kind.getIcon(record)}
+      {...(!record.active && INACTIVE_CARD_PROPS)}
+      title={kind.getTitle(record)}
+      subtitle={kind.getSubtitle(record)}
+      selected={!checkedIds && record.id === selectedId}
+      checked={checkedIds?.includes(record.id)}
+      onPress={() => onPress(record.id)}
+    />
+  );
+  const header = (
+    <>
+      {kind.isScannable ? (
+        <ScanSearchField search={search} placeholder={kind.searchPlaceholder} />
+      ) : (
+        <SearchBar search={search} placeholder={kind.searchPlaceholder} />
+      )}
+      {(isFiltered || source.rows.length > 0) && (
+        <Row wrap>
+          {renderFilter({ name: 'active', label: 'Status', options: STATUS_OPTIONS })}
+          {kind.filter && renderFilter(kind.filter)}
+        </Row>
+      )}
+    </>
+  );
+
+  return (
+    <List
+      hasFloatingButton
+      source={source}
+      header={header}
+      renderRow={renderRecord}
+      empty={isFiltered ? NO_MATCHES : kind.empty}
+    />
+  );
+}
