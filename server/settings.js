@@ -25,6 +25,11 @@ function defineList(itemSchema, message) {
     .default([]);
 }
 
+function isDatabaseUrl(text) {
+  // PostgreSQL allows a user with an empty host, which the URL standard does not.
+  return /^postgres(ql)?:\/\//.test(text) && URL.canParse(text.replace('@/', '@localhost/'));
+}
+
 function isSecureSmtpUrl({ protocol, hostname, searchParams }) {
   const isProtected = LOOPBACK_HOSTNAME.test(hostname) || searchParams.get('requireTLS') === 'true';
   return hostname !== '' && (protocol === 'smtps:' || (protocol === 'smtp:' && isProtected));
@@ -36,9 +41,9 @@ function isSecureOrigin({ protocol, hostname, origin, href }) {
 }
 
 const environmentSchema = z.object({
-  DATABASE_URL: defineUrl('must be a URL such as postgresql://user:password@host/database', url =>
-    ['postgres:', 'postgresql:'].includes(url.protocol),
-  ),
+  DATABASE_URL: z
+    .string()
+    .refine(isDatabaseUrl, 'must be a URL such as postgresql://user:password@host/database'),
   SMTP_URL: defineUrl(
     'must be smtps://host, or smtp://host?requireTLS=true; plain smtp:// is for loopback only',
     isSecureSmtpUrl,
@@ -69,8 +74,8 @@ const environmentSchema = z.object({
   ),
   ANDROID_PACKAGE: z
     .string()
-    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be an application ID such as com.shelfhand')
-    .default('com.shelfhand'),
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be an application ID such as com.shelfhand.app')
+    .default('com.shelfhand.app'),
   ANDROID_CERT_FINGERPRINTS: defineList(
     z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/i),
     'must be a comma-separated list of SHA-256 fingerprints, as keytool prints them',

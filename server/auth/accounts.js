@@ -46,7 +46,7 @@ export async function getAccount(db, userId, warehouseId) {
   };
 }
 
-/** Turns "ana.silva@example.com" into "Ana Silva". */
+/** Turns the local part "ana.silva" into "Ana Silva". */
 function deriveDisplayName(email) {
   const words = email.split('@')[0].match(/[a-z0-9']+/g) ?? [email];
   return words.map(word => word[0].toUpperCase() + word.slice(1)).join(' ');

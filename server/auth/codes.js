@@ -85,7 +85,7 @@ async function recordExhaustedCode(db, email) {
 }
 
 /** Uses up the code mailed to `email`, or throws a 401. */
-export async function redeemCode(db, { limiters }, { email, code }) {
+export async function redeemCode(db, { limiters }, { email, code, ip }) {
   const stored = await claimAttempt(db, email);
   if (!stored) {
     throw createExpiredCodeError();
@@ -105,5 +105,5 @@ export async function redeemCode(db, { limiters }, { email, code }) {
   if (rowCount === 0) {
     throw createExpiredCodeError();
   }
-  await limiters.resetCodeRequests(email);
+  await limiters.resetCodeRequests(email, ip);
 }

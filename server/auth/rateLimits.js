@@ -28,6 +28,22 @@ async function consumePoint(limiter, key, reason) {
   }
 }
 
+function refundPoints(counters) {
+  return Promise.all(counters.map(({ limiter, key }) => limiter.reward(key)));
+}
+
+/** Takes a point from each counter. A refusal by one costs nothing on the others. */
+async function consumeAllOrNone(counters, reason) {
+  for (const [index, { limiter, key }] of counters.entries()) {
+    try {
+      await consumePoint(limiter, key, reason);
+    } catch (error) {
+      await refundPoints(counters.slice(0, index));
+      throw error;
+    }
+  }
+}
+
 /** Returns the rate limits. Their counters are rows, so all servers share them. */
 export function createRateLimiters(db, { requestsPerMinute }) {
   function defineLimit(keyPrefix, points, duration) {
@@ -42,10 +58,10 @@ export function createRateLimiters(db, { requestsPerMinute }) {
     });
   }
 
-  const codeLimitsByEmail = [
-    defineLimit('codes-by-email', 5, QUARTER_HOUR),
-    defineLimit('daily-codes-by-email', 20, DAY),
-  ];
+  const codesByEmail = defineLimit('codes-by-email', 5, QUARTER_HOUR);
+  const dailyCodesByEmail = defineLimit('daily-codes-by-email', 50, DAY);
+  // Lower, so that one remote IP address cannot lock an operator out for a day.
+  const dailyCodesByEmailAndIp = defineLimit('daily-codes-by-email-and-ip', 15, DAY);
   // A warehouse shares one IP address: these allow 200 operators five codes each.
   const codesByIp = defineLimit('codes-by-ip', 1000, QUARTER_HOUR);
   const attemptsByIp = defineLimit('attempts-by-ip', 3000, QUARTER_HOUR);
@@ -55,20 +71,25 @@ export function createRateLimiters(db, { requestsPerMinute }) {
     duration: MINUTE,
   });
 
+  function listCodeCounters(email, ip) {
+    return [
+      { limiter: dailyCodesByEmailAndIp, key: `${email} ${ip}` },
+      { limiter: codesByEmail, key: email },
+      { limiter: dailyCodesByEmail, key: email },
+    ];
+  }
+
   return {
     async consumeCodeRequest(email, ip) {
       await consumePoint(codesByIp, ip, 'Too many codes were requested from this network.');
-      for (const limiter of codeLimitsByEmail) {
-        await consumePoint(limiter, email, 'Too many codes were requested for this address.');
-      }
+      const reason = 'Too many codes were requested for this address.';
+      await consumeAllOrNone(listCodeCounters(email, ip), reason);
     },
 
-    async refundCodeRequest(email) {
-      await Promise.all(codeLimitsByEmail.map(limiter => limiter.reward(email)));
-    },
+    refundCodeRequest: (email, ip) => refundPoints(listCodeCounters(email, ip)),
 
-    async resetCodeRequests(email) {
-      await Promise.all(codeLimitsByEmail.map(limiter => limiter.delete(email)));
+    async resetCodeRequests(email, ip) {
+      await Promise.all(listCodeCounters(email, ip).map(({ limiter, key }) => limiter.delete(key)));
     },
 
     async consumeSignInAttempt(ip) {

@@ -41,7 +41,7 @@ export const authRoutes = [
     async handle({ db, body, request, services }) {
       await services.limiters.consumeSignInAttempt(request.ip);
       const deviceName = body.deviceName || describeUserAgent(request.get('User-Agent'));
-      return signIn(db, services, body, deviceName);
+      return signIn(db, services, { ...body, ip: request.ip }, deviceName);
     },
   },
   {

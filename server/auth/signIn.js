@@ -18,15 +18,15 @@ export function describeUserAgent(userAgent) {
   return name.slice(0, MAX_DEVICE_NAME_LENGTH) || 'Unknown device';
 }
 
-async function authenticateUser(db, services, { email, code, passkey }) {
+async function authenticateUser(db, services, { email, code, passkey, ip }) {
   if (passkey) {
     return { method: 'passkey', userId: await verifyAssertion(db, services, passkey) };
   }
-  await redeemCode(db, services, { email, code });
+  await redeemCode(db, services, { email, code, ip });
   return { method: 'code', userId: await findUserId(db, email) };
 }
 
-/** Verifies `credentials`, either `{email, code}` or `{passkey}`, and starts a session. */
+/** Verifies `credentials`, either `{email, code, ip}` or `{passkey}`, and starts a session. */
 export async function signIn(db, services, credentials, deviceName) {
   const { method, userId } = await authenticateUser(db, services, credentials);
   const account = userId && (await getAccount(db, userId));

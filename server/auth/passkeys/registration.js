@@ -50,9 +50,9 @@ async function getCurrentSession(db, actor) {
 }
 
 /** A passkey outlives the session, so whoever finds an unlocked phone must not be able to add one. */
-async function assertRecentlyAuthenticated(db, services, actor, code) {
+async function assertRecentlyAuthenticated(db, services, actor, { code, ip }) {
   if (code) {
-    await redeemCode(db, services, { email: actor.email, code }).catch(error => {
+    await redeemCode(db, services, { email: actor.email, code, ip }).catch(error => {
       // A 401 would tell the app that its session has ended.
       throw error.status === 401 ? new HttpError(422, error.code, error.message) : error;
     });
@@ -61,7 +61,7 @@ async function assertRecentlyAuthenticated(db, services, actor, code) {
   }
 }
 
-export async function createRegistrationOptions(db, services, actor, { code }) {
+export async function createRegistrationOptions(db, services, actor, confirmation) {
   const existing = await db
     .select({ id: passkeys.credentialId })
     .from(passkeys)
@@ -69,7 +69,7 @@ export async function createRegistrationOptions(db, services, actor, { code }) {
   if (existing.length >= MAX_PASSKEYS) {
     throw createRuleError(`You can have ${MAX_PASSKEYS} passkeys. Remove one first.`);
   }
-  await assertRecentlyAuthenticated(db, services, actor, code);
+  await assertRecentlyAuthenticated(db, services, actor, confirmation);
   const options = await generateRegistrationOptions({
     rpName: 'Shelfhand',
     rpID: getRelyingPartyId(services.settings),

@@ -29,7 +29,8 @@ export const passkeyRoutes = [
     access: 'session',
     transactional: false,
     body: z.object({ code: signInCodeSchema.optional() }),
-    handle: ({ db, actor, body, services }) => createRegistrationOptions(db, services, actor, body),
+    handle: ({ db, actor, body, request, services }) =>
+      createRegistrationOptions(db, services, actor, { code: body.code, ip: request.ip }),
   },
   {
     method: 'post',

@@ -67,16 +67,16 @@ export function CodeForm({ email, sentAt, submitLabel, onSubmit, onResend, onCha
   return (
     <>
       <Text color="muted">
-        We sent a code to{' '}
+        Enter the code that we sent to{' '}
         <Text weight="semibold" color="text">
           {email}
         </Text>
-        . It works for {CODE_LIFETIME_MINUTES} minutes.
       </Text>
       <TextField
         ref={inputRef}
         label={`${CODE_LENGTH}-digit code`}
-        placeholder={'•'.repeat(CODE_LENGTH)}
+        placeholder={'–'.repeat(CODE_LENGTH)}
+        hint={`It works for ${CODE_LIFETIME_MINUTES} minutes.`}
         value={code}
         error={(submitAction.error ?? resendAction.error)?.message}
         onChangeText={handleChangeText}

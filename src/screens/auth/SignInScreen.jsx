@@ -1,10 +1,12 @@
-import Server from 'lucide-react-native/icons/server';
 import { useState } from 'react';
 import { Button } from '../../components/Button.jsx';
 import { Notice } from '../../components/Notice.jsx';
+import { Row } from '../../components/Row.jsx';
 import { Text } from '../../components/Text.jsx';
 import { usePlatform } from '../../hooks/usePlatform.js';
+import { useRequestContext } from '../../hooks/useRequestContext.js';
 import { useSession } from '../../hooks/useSession.js';
+import { getServerName } from '../../utils/serverAddress.js';
 import { CodeForm } from './CodeForm.jsx';
 import { EmailForm } from './EmailForm.jsx';
 import { SignInFrame } from './SignInFrame.jsx';
@@ -12,6 +14,7 @@ import { useSignIn } from './useSignIn.js';
 
 export function SignInScreen({ navigation }) {
   const platform = usePlatform();
+  const { baseURL } = useRequestContext();
   const { user, hasExpired } = useSession();
   const { codeRequest, accessError, ...steps } = useSignIn();
   const [email, setEmail] = useState(codeRequest?.email ?? user?.email ?? '');
@@ -51,12 +54,14 @@ export function SignInScreen({ navigation }) {
         onUsePasskey={steps.signInWithPasskey}
       />
       {!platform.serverUrl && (
-        <Button
-          variant="link"
-          icon={Server}
-          label="Change server"
-          onPress={() => navigation.navigate('ServerAddress')}
-        />
+        <Row wrap justify="center" gap="xs">
+          <Text variant="secondary">{getServerName(baseURL)}</Text>
+          <Button
+            variant="link"
+            label="Change server"
+            onPress={() => navigation.navigate('ServerAddress')}
+          />
+        </Row>
       )}
     </SignInFrame>
   );

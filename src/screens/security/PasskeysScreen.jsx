@@ -62,7 +62,11 @@ export function PasskeysScreen() {
     </Footer>
   );
   return (
-    <Screen scroll={false} header={<PageHeader title="Passkeys" />} footer={footer}>
+    <Screen
+      scroll={false}
+      header={<PageHeader title="Passkeys" bandLeft="Sign in without a code" />}
+      footer={footer}
+    >
       <List
         source={passkeys}
         empty={EMPTY_STATE}

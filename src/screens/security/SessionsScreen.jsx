@@ -36,7 +36,11 @@ export function SessionsScreen() {
     </Footer>
   );
   return (
-    <Screen scroll={false} header={<PageHeader title="Signed-in devices" />} footer={footer}>
+    <Screen
+      scroll={false}
+      header={<PageHeader title="Sessions" bandLeft="Where you are signed in" />}
+      footer={footer}
+    >
       <List
         source={sessions}
         header={<Text color="muted">Sign out any device that you have lost or do not know.</Text>}
