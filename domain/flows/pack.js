@@ -138,10 +138,10 @@ function applyScan(task, action, entry) {
   return refuseAction(task, describeWrongKind(entry, prompt));
 }
 
-/** Judges a carrier's label. It changes nothing: Finish names each parcel's label. */
+/** Judges a carrier's label beside `otherLabels`. It changes nothing: Finish names the labels. */
 function applyLabelScan(task, action, findCode) {
   const label = getScanText(action.code);
-  const message = findParcelLabelFault(task, label, [], findCode);
+  const message = findParcelLabelFault(task, label, action.otherLabels ?? [], findCode);
   return message
     ? refuseAction(task, { title: 'Not a new label', message })
     : acceptAction(task, { message: `Carrier label ${label}`, label });

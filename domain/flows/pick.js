@@ -67,6 +67,7 @@ function getPrompt(task) {
     expectedKind: step === 'location' ? 'location' : 'item',
     expectedCode: step === 'location' ? location.code : task.items[line.itemId].sku,
     location,
+    qtyShort: getRemainingQuantity(line),
     toteCode,
     progress,
     finishBlocker: `${formatCount(progress.total - progress.done, 'line')} still to pick`,

@@ -40,6 +40,11 @@ function getQuantityToPlace(task, line) {
   return (isLineChosen(task, line) && task.cursor.qty) || line.qtyTarget;
 }
 
+/** The whole line or, if its quantity was lowered, only the difference. */
+function getShortQuantity(task, line) {
+  return subtractQuantities(line.qtyTarget, getQuantityToPlace(task, line)) || line.qtyTarget;
+}
+
 function moveToLine(task, line, { itemScanned = false } = {}) {
   return moveCursor(task, { lineId: line?.id ?? null, itemScanned, qty: null });
 }
@@ -59,6 +64,7 @@ function getPrompt(task) {
     expectedCode: step === 'location' ? location.code : task.items[line.itemId].sku,
     location,
     qtyToPlace: getQuantityToPlace(task, line),
+    qtyShort: getShortQuantity(task, line),
     progress,
     finishBlocker: `${formatCount(progress.total - progress.done, 'line')} still to place`,
   };
@@ -160,9 +166,8 @@ function applyQuantity(task, { qty }, line) {
   return acceptAction(moveCursor(task, { qty }), { message, lineId: line.id });
 }
 
-/** Writes off the whole line or, if its quantity was lowered, only the difference. */
 function applyShort(task, { uuid, reason }, line) {
-  const qty = subtractQuantities(line.qtyTarget, getQuantityToPlace(task, line)) || line.qtyTarget;
+  const qty = getShortQuantity(task, line);
   const { itemId, fromLocationId: locationId } = line;
   return acceptAction(
     closeQuantity(task, { line, qty, newLineId: uuid, fields: { status: 'short', reason } }),
