@@ -1,3 +1,4 @@
+import { isOpenLine } from '@shelfhand/domain/flows/lines.js';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
@@ -37,8 +38,9 @@ function CountInstruction({ task, prompt: { step, line, location } }) {
 }
 
 function renderButtons(flow) {
-  const { step, nextLocation, locationCount, progress, finishBlocker } = flow.prompt;
+  const { step, nextLocation, locationLines, locationCount, progress, finishBlocker } = flow.prompt;
   const canMoveOn = step === 'location' ? locationCount > 1 : Boolean(nextLocation);
+  const isShelfCounted = step === 'items' && !locationLines.some(isOpenLine);
   const openCount = progress.total - progress.done;
   // Half a footer has no room for the whole sentence.
   const blocker = canMoveOn && openCount > 0 ? `${openCount} left` : finishBlocker;
@@ -46,7 +48,7 @@ function renderButtons(flow) {
     <>
       {canMoveOn && (
         <Button
-          variant="outline"
+          variant={isShelfCounted ? 'primary' : 'outline'}
           label="Next location"
           onPress={() => flow.performAction({ type: 'skip' })}
         />

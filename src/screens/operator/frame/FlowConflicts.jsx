@@ -1,9 +1,27 @@
 import { NEEDS_SUPERVISOR } from '@shelfhand/domain/messages.js';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { memo } from 'react';
+import { memo, useEffect, useEffectEvent } from 'react';
 import { Button } from '../../../components/Button.jsx';
+import { useVerdictFeedback } from '../../../components/scanning/useVerdictFeedback.js';
 import { ConflictNotice } from '../../../components/sync/ConflictNotice.jsx';
 import { useTaskDraft } from './useTaskDraft.js';
+
+function UnreadConflicts({ conflicts, onRead }) {
+  const playFeedback = useVerdictFeedback();
+  // A conflict arrives between scans, when the operator is not looking at the phone.
+  const playAlert = useEffectEvent(() => playFeedback({ result: 'wrong' }));
+  useEffect(() => {
+    playAlert();
+  }, []);
+  return (
+    <>
+      {conflicts.map(conflict => (
+        <ConflictNotice key={conflict.id} conflict={conflict} />
+      ))}
+      <Button variant="outline" label="Got it" onPress={onRead} />
+    </>
+  );
+}
 
 /** Open conflicts. Once read they collapse to one button, to leave room for the other lines. */
 export const FlowConflicts = memo(function FlowConflicts({ taskId, conflicts }) {
@@ -13,28 +31,15 @@ export const FlowConflicts = memo(function FlowConflicts({ taskId, conflicts }) 
     return null;
   }
   const signature = JSON.stringify(openConflicts.map(({ id, instructions }) => [id, instructions]));
-  if (signature === readSignature) {
-    return (
-      <Button
-        compact
-        variant="dangerOutline"
-        icon={TriangleAlert}
-        label={NEEDS_SUPERVISOR}
-        onPress={() => setReadSignature(null)}
-      />
-    );
-  }
-  return (
-    <>
-      {openConflicts.map(conflict => (
-        <ConflictNotice key={conflict.id} conflict={conflict} />
-      ))}
-      <Button
-        compact
-        variant="dangerOutline"
-        label="Got it"
-        onPress={() => setReadSignature(signature)}
-      />
-    </>
+  return signature === readSignature ? (
+    <Button
+      compact
+      variant="dangerOutline"
+      icon={TriangleAlert}
+      label={NEEDS_SUPERVISOR}
+      onPress={() => setReadSignature(null)}
+    />
+  ) : (
+    <UnreadConflicts conflicts={openConflicts} onRead={() => setReadSignature(signature)} />
   );
 });

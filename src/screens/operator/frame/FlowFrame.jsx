@@ -104,13 +104,13 @@ export function FlowFrame({
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  compactContent: { paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
+  compactContent: { paddingVertical: spacing.sm },
   gap: { gap: 10 },
   compactGap: { gap: spacing.sm },
   grow: { flexGrow: 1 },
   // The verdict takes its height from the viewfinder, so nothing below the two moves.
   scanArea: { minHeight: 212 },
   compactScanArea: { minHeight: 184 },
-  viewfinder: { flexGrow: 1, flexShrink: 0, flexBasis: 72, height: 72, maxHeight: '100%' },
+  viewfinder: { flexGrow: 1, flexShrink: 0, flexBasis: 72, height: 72 },
   hidden: { display: 'none' },
 });

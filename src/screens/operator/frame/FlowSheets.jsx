@@ -46,9 +46,9 @@ function AmountSheet({ flow }) {
   };
   return (
     <KeypadSheet
-      title={`How much ${item.name}?`}
+      title={item.name}
       label="Amount"
-      hint={shortcut ? `${formatQuantity(qtyRemaining, item.unit)} to go.` : 'The amount to add.'}
+      hint={shortcut ? `How much? ${formatQuantity(qtyRemaining, item.unit)} to go.` : 'How much?'}
       unit={item.unit}
       submitLabel="Add"
       shortcut={shortcut}

@@ -42,6 +42,7 @@ export function ReasonSheet({
     >
       {children}
       <ChipGroup
+        large
         label={question}
         options={options}
         value={reason}

@@ -2,11 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { findAmountRequest, getPrompt } from '@shelfhand/domain/flows/prompt.js';
 import { useCallback, useMemo, useState } from 'react';
 import { useVerdictFeedback } from '../../../components/scanning/useVerdictFeedback.js';
-import { useDraftStore } from '../../../hooks/useDraftStore.js';
 import { useFindCode } from '../../../hooks/useFindCode.js';
 import { useTask } from '../../../hooks/useTask.js';
 import { useTaskActions } from '../../../hooks/useTaskActions.js';
-import { getTaskDraftKey, useTaskDraft } from './useTaskDraft.js';
+import { useTaskDraft } from './useTaskDraft.js';
 
 /** After a restart, shows the last undoable action again, so that it is not repeated in doubt. */
 function restoreOutcome({ id: taskId, cursor: { undo } }) {
@@ -46,7 +45,6 @@ export function useFlow(task) {
   const findCode = useFindCode();
   const playFeedback = useVerdictFeedback();
   const { getTask } = useTaskActions();
-  const { setDraft } = useDraftStore();
   const [outcome, judgeAction] = useLastAction(task);
   const [sheet, setSheet] = useTaskDraft(task.id, 'sheet', null);
   const prompt = useMemo(() => getPrompt(task), [task]);
@@ -90,7 +88,6 @@ export function useFlow(task) {
     if (finishedIds.length === 0) {
       return false;
     }
-    finishedIds.forEach(taskId => setDraft(getTaskDraftKey(taskId), undefined));
     navigation.replace('TaskDone', { taskId: finishedIds[0], taskIds: finishedIds });
     return true;
   }

@@ -1,19 +1,23 @@
 import { useCallback } from 'react';
 import { useDraft } from '../../../hooks/useDraft.js';
+import { useTaskActions } from '../../../hooks/useTaskActions.js';
 
-const EMPTY_DRAFT = {};
+const NO_DRAFTS = {};
 
-/** All unsent input of a task shares one key, so that finishing the task can discard it. */
-export function getTaskDraftKey(taskId) {
-  return `task/${taskId}`;
-}
-
-/** Like useState, but the value survives a restart until the task is finished. */
+/**
+ * Like useState, but the value survives a restart. It is kept while the phone holds the task, and
+ * so also through a finish that the server refuses.
+ */
 export function useTaskDraft(taskId, field, initialValue) {
-  const [draft, setDraft] = useDraft(getTaskDraftKey(taskId), EMPTY_DRAFT);
+  const { getTask } = useTaskActions();
+  const [drafts, setDrafts] = useDraft('tasks', NO_DRAFTS);
   const setValue = useCallback(
-    value => setDraft(previous => ({ ...previous, [field]: value })),
-    [setDraft, field],
+    value =>
+      setDrafts(previous => ({
+        ...Object.fromEntries(Object.entries(previous).filter(([id]) => getTask(id))),
+        [taskId]: { ...previous[taskId], [field]: value },
+      })),
+    [setDrafts, getTask, taskId, field],
   );
-  return [draft[field] ?? initialValue, setValue];
+  return [drafts[taskId]?.[field] ?? initialValue, setValue];
 }

@@ -15,7 +15,7 @@ import { MainButton } from '../frame/MainButton.jsx';
 import { RowPreview } from '../frame/RowPreview.jsx';
 import { StepPills } from '../frame/StepPills.jsx';
 import { useFlow } from '../frame/useFlow.js';
-import { countParcels, describeCollection } from './collection.js';
+import { countParcels, describeCollection, listIdsToKeepBack } from './collection.js';
 import { CourierChoice } from './CourierChoice.jsx';
 import { ReceiverSheet } from './ReceiverSheet.jsx';
 import { ShipmentCard } from './ShipmentCard.jsx';
@@ -45,6 +45,7 @@ function HandoverInstruction({ step, collection: { incomplete, others } }) {
       icon={ScanBarcode}
       label="Scan the parcels, in any order"
       subject={parcel?.label ?? 'Any parcel'}
+      detail={parcel ? undefined : 'Or tap Send it on an order that was kept back.'}
     />
   );
 }
@@ -96,7 +97,11 @@ export function HandoverFlow({ task }) {
     if (parcelTask.status === 'assigned') {
       performAction(parcelTask.id, { type: 'start' });
     }
-    return flow.submitScan(scan, { taskId: parcelTask.id });
+    const verdict = flow.submitScan(scan, { taskId: parcelTask.id });
+    if (verdict.result === 'ok' && draft.keptBackIds.includes(parcelTask.id)) {
+      setKeptBack(parcelTask.id, false);
+    }
+    return verdict;
   }
 
   function confirmHandover() {
@@ -112,11 +117,7 @@ export function HandoverFlow({ task }) {
         ready.map(({ id }) => id),
       )
     ) {
-      // A scanned order that stays here must not slip into the next courier's collection.
-      const remaining = [...incomplete, ...others].filter(
-        ({ prompt }) => prompt.step === 'confirm',
-      );
-      setDraft({ ...EMPTY_DRAFT, keptBackIds: remaining.map(({ id }) => id) });
+      setDraft({ ...EMPTY_DRAFT, keptBackIds: listIdsToKeepBack(collection) });
     }
   }
 
@@ -147,6 +148,7 @@ export function HandoverFlow({ task }) {
             renderRow={shipment => (
               <ShipmentCard
                 task={shipment.task}
+                isIncluded={!others.includes(shipment)}
                 isKeptBack={shipment.isKeptBack}
                 onSetKeptBack={setKeptBack}
               />

@@ -21,11 +21,16 @@ function listVisibleParcels(parcels) {
     : parcels;
 }
 
-export const ShipmentCard = memo(function ShipmentCard({ task, isKeptBack, onSetKeptBack }) {
+export const ShipmentCard = memo(function ShipmentCard({
+  task,
+  isIncluded,
+  isKeptBack,
+  onSetKeptBack,
+}) {
   const { parcels, progress } = getPrompt(task);
   const toggleLabel = isKeptBack ? 'Send it' : 'Keep back';
   return (
-    <Card testID="shipment" style={styles.card}>
+    <Card testID="shipment" selected={isIncluded} style={styles.card}>
       <Row>
         <View style={styles.names}>
           <Text variant="strong">{task.ref}</Text>

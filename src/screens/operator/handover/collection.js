@@ -1,5 +1,9 @@
 import { getPrompt } from '@shelfhand/domain/flows/prompt.js';
 
+function hasScannedParcel({ prompt }) {
+  return prompt.progress.done > 0;
+}
+
 export function countParcels(shipments) {
   return shipments.reduce((total, { prompt }) => total + prompt.progress.total, 0);
 }
@@ -17,8 +21,8 @@ export function describeCollection({ tasks, openedTaskId, keptBackIds }) {
       prompt: getPrompt(task),
       isKeptBack: keptBackIds.includes(task.id),
     }));
-  const isIncluded = ({ id, prompt, isKeptBack }) =>
-    !isKeptBack && (id === openedTaskId || prompt.progress.done > 0);
+  const isIncluded = shipment =>
+    !shipment.isKeptBack && (shipment.id === openedTaskId || hasScannedParcel(shipment));
   const included = shipments.filter(isIncluded);
   return {
     ready: included.filter(({ prompt }) => !prompt.finishBlocker),
@@ -27,4 +31,9 @@ export function describeCollection({ tasks, openedTaskId, keptBackIds }) {
     scannedCount: included.reduce((total, { prompt }) => total + prompt.progress.done, 0),
     parcelCount: countParcels(included),
   };
+}
+
+/** Scanned orders that stay here must not slip into the next courier's collection. */
+export function listIdsToKeepBack({ incomplete, others }) {
+  return [...incomplete, ...others].filter(hasScannedParcel).map(({ id }) => id);
 }

@@ -40,6 +40,7 @@ function PackInstruction({ prompt: { step, line, toteCode }, labelIndex, isWeigh
       icon={Weight}
       label="Everything is matched"
       subject={isWeighed ? 'Label it and pack' : 'Weigh each parcel'}
+      detail="Leave out anything still in the tote."
     />
   );
 }

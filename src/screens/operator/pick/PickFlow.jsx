@@ -1,5 +1,5 @@
 import { getRemainingQuantity } from '@shelfhand/domain/flows/lines.js';
-import { formatQuantity, isMeasuredUnit } from '@shelfhand/domain/quantities.js';
+import { formatQuantity } from '@shelfhand/domain/quantities.js';
 import { SUGGESTED_REASONS } from '@shelfhand/domain/vocabulary.js';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -19,16 +19,13 @@ import { StepPills } from '../frame/StepPills.jsx';
 import { useFlow } from '../frame/useFlow.js';
 import { OtherLines } from '../lines/OtherLines.jsx';
 import { RouteOverview } from '../lines/RouteOverview.jsx';
+import { formatAmount } from '../quantity/formatAmount.js';
 import { QuantityStepper } from '../quantity/QuantityStepper.jsx';
 import { ToteCard } from './ToteCard.jsx';
 
-function formatTarget({ line, item }) {
-  return formatQuantity(line.qtyTarget, isMeasuredUnit(item.unit) ? item.unit : '');
-}
-
 function PickedQuantity({ flow }) {
-  const { step, line, maxQty } = flow.prompt;
-  const suffix = `of ${formatTarget(flow.prompt)}`;
+  const { step, line, item, maxQty } = flow.prompt;
+  const suffix = `of ${formatAmount(line.qtyTarget, item)}`;
   if (step === 'quantity') {
     return (
       <QuantityStepper
@@ -97,7 +94,7 @@ function PickInstruction({ flow }) {
 }
 
 function renderButtons(flow) {
-  const { step, line, lineBlocker, finishBlocker } = flow.prompt;
+  const { step, line, item, lineBlocker, finishBlocker } = flow.prompt;
   if (step === 'finish') {
     return <MainButton label="Finish" blocker={finishBlocker} onPress={flow.finishTasks} />;
   }
@@ -110,7 +107,7 @@ function renderButtons(flow) {
       />
       {step === 'quantity' && !lineBlocker ? (
         <Button
-          label={`All ${formatTarget(flow.prompt)}`}
+          label={`All ${formatAmount(line.qtyTarget, item)}`}
           onPress={() => flow.setQuantity(line.id, line.qtyTarget)}
         />
       ) : (

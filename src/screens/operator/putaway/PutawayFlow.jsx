@@ -1,4 +1,4 @@
-import { formatQuantity, SMALLEST_QUANTITY } from '@shelfhand/domain/quantities.js';
+import { SMALLEST_QUANTITY } from '@shelfhand/domain/quantities.js';
 import { SUGGESTED_REASONS } from '@shelfhand/domain/vocabulary.js';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -17,6 +17,7 @@ import { useFlow } from '../frame/useFlow.js';
 import { useIsCompact } from '../frame/useIsCompact.js';
 import { OtherLines } from '../lines/OtherLines.jsx';
 import { RouteOverview } from '../lines/RouteOverview.jsx';
+import { formatAmount } from '../quantity/formatAmount.js';
 import { QuantityStepper } from '../quantity/QuantityStepper.jsx';
 import { OverrideSheet } from './OverrideSheet.jsx';
 
@@ -57,7 +58,7 @@ function PutawayInstruction({ flow }) {
   return (
     <InstructionCard
       icon={MapPin}
-      label="Put it on and scan"
+      label="Go to and scan"
       code={location.code}
       blocker={lineBlocker}
     >
@@ -66,7 +67,7 @@ function PutawayInstruction({ flow }) {
       </Text>
       <QuantityStepper
         value={qtyToPlace}
-        suffix={`of ${formatQuantity(maxQty, item.unit)}`}
+        suffix={`of ${formatAmount(maxQty, item)}`}
         min={SMALLEST_QUANTITY}
         max={maxQty}
         onChange={qty => flow.setQuantity(line.id, qty)}

@@ -65,7 +65,7 @@ export function QuantityStepper({
           {text}
         </Text>
         <Text
-          weight="medium"
+          weight="semibold"
           color={color}
           numberOfLines={1}
           maxFontSizeMultiplier={MAX_FONT_SCALE}

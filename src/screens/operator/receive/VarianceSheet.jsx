@@ -53,6 +53,7 @@ function VarianceCard({ row: { line, item, direction, qty }, reason, onChange })
         />
       </Row>
       <ChipGroup
+        large
         aria-label={`Reason for ${item.name}`}
         options={REASON_OPTIONS[direction]}
         value={reason}
@@ -93,7 +94,8 @@ export function VarianceSheet({ flow }) {
       header={
         shortRows.length > 1 && (
           <ChipGroup
-            label={`One reason for all ${shortRows.length} short lines`}
+            large
+            label="Same reason for every short line"
             options={REASON_OPTIONS.short}
             value={shortReasons.length === 1 ? shortReasons[0] : null}
             onChange={reason => setReason(shortRows, reason)}

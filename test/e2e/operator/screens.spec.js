@@ -1,0 +1,50 @@
+import { expect, expectAccessible, signIn } from '../support/fixtures.js';
+import { SMALL_PHONE_VIEWPORT } from '../support/viewports.js';
+import { test } from './fixtures.js';
+import { getSheet } from './steps.js';
+import { TOURS } from './tours.js';
+
+const MIN_TOUCH_SIZE = 48;
+
+test.use({ viewport: SMALL_PHONE_VIEWPORT });
+
+async function expectStepInViewport(page) {
+  const parts = page.getByTestId(/^(instruction|scan-input|verdict)$/).filter({ visible: true });
+  for (const part of await parts.all()) {
+    await expect(part).toBeInViewport({ ratio: 0.99 });
+  }
+}
+
+function listSmallTargets(page) {
+  return page
+    .getByRole('button')
+    .or(page.getByRole('radio'))
+    .evaluateAll(
+      (elements, minSize) =>
+        elements
+          .filter(element => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
+          .map(element => element.ariaLabel ?? element.textContent),
+      MIN_TOUCH_SIZE,
+    );
+}
+
+for (const [name, tour] of Object.entries(TOURS)) {
+  test(`every screen and sheet of ${name} is accessible and fits a small phone`, async ({
+    page,
+    warehouse,
+    stockedFloor,
+  }) => {
+    await signIn(page, warehouse.operator, { settings: { scanMode: 'scanner' } });
+
+    async function checkScreen({ hasNotice = false } = {}) {
+      await expectAccessible(page);
+      expect(await listSmallTargets(page)).toEqual([]);
+      if (!hasNotice && (await getSheet(page).count()) === 0) {
+        await expectStepInViewport(page);
+      }
+    }
+
+    const visit = (title, options) => test.step(title, () => checkScreen(options));
+    await tour({ page, warehouse, floor: stockedFloor, visit });
+  });
+}
