@@ -23,8 +23,14 @@ async function runBuild(outputDirectory) {
   }
 }
 
-/** Makes the production web build in a directory of this run's own, and returns its teardown. */
+/**
+ * Makes the production web build in a directory of this run's own, and returns its teardown.
+ * Set E2E_WEB_ROOT to test an existing build instead.
+ */
 export default async function buildWebApp() {
+  if (process.env.E2E_WEB_ROOT) {
+    return undefined;
+  }
   const webRoot = await mkdtemp(path.join(tmpdir(), 'shelfhand-web-'));
   const removeBuild = () => rm(webRoot, { recursive: true, force: true });
   try {
