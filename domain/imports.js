@@ -41,7 +41,7 @@ function listQuantityAliases(...qualifiers) {
 
 /**
  * A column is found by its field name or else by `aliases`, best first; `heading` is one of those.
- * `type` is 'code', 'text', 'keyword', 'number' or 'boolean'. `examples` fill the template.
+ * `type` is code, text, unit, keyword, number or boolean. `examples` fill the template.
  */
 const ITEM_REFERENCE_COLUMN = {
   field: 'sku',
@@ -88,7 +88,7 @@ const ITEM_COLUMNS = [
     field: 'unit',
     heading: 'Unit',
     aliases: ['uom', 'unit of measure', 'unit of measurement', 'base unit', 'stock unit'],
-    type: 'text',
+    type: 'unit',
     hint: 'Such as kg; “each” if left empty',
     examples: ['each', 'kg'],
   },

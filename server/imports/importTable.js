@@ -2,7 +2,7 @@
  * Checks every row before it saves any. An importer has:
  * - `checkRecords(batch)`: validates rows and reports to `faults`;
  * - `listChanges()`: what the file amounts to, each `{action: 'create'|'update'|'none', rowNumber}`;
- * - `describeChange(change)`: `{title, details}` for the preview;
+ * - `describeChange(change)`: `{title, details, replaced?}` for the preview;
  * - `saveChanges(batch)`, and optionally `finishImport(changes)`.
  */
 import { IMPORT_KINDS } from '@shelfhand/domain/imports.js';

@@ -47,13 +47,11 @@ export function createItemImporter(context) {
     assertChangeAllowed: assertItemChangeAllowed,
     needsNoStock: (before, after) => before.active && !after.active,
     completeRow: (fields, record) => completeItem(context, fields, record),
-    describeRow: item => ({
-      title: item.name,
-      details: [
-        ...new Set([item.sku, item.barcode]),
-        item.unit,
-        ...item.barcodes.map(pack => `pack of ${pack.packQty}`),
-      ],
-    }),
+    describeRow: item => [
+      item.name,
+      ...new Set([item.sku, item.barcode]),
+      item.unit,
+      ...item.barcodes.map(pack => `pack of ${pack.packQty}`),
+    ],
   });
 }

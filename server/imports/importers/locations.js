@@ -34,9 +34,10 @@ export function createLocationImporter(context) {
     assertChangeAllowed: assertLocationChangeAllowed,
     needsNoStock: (before, after) => (before.active && !after.active) || before.zone !== after.zone,
     completeRow: completeLocation,
-    describeRow: ({ code, barcode, zone, pickSeq }) => ({
-      title: code,
-      details: [ZONE_LABELS[zone], `sequence ${pickSeq}`].concat(barcode === code ? [] : barcode),
-    }),
+    describeRow: ({ code, barcode, zone, pickSeq }) => [
+      ...new Set([code, barcode]),
+      ZONE_LABELS[zone],
+      `sequence ${pickSeq}`,
+    ],
   });
 }

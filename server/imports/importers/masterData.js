@@ -51,6 +51,7 @@ async function planUpdate({ db, faults, definition }, record, before, after) {
   }
   return {
     action: changedFields.length > 0 ? 'update' : 'none',
+    before,
     needsNoStock: definition.needsNoStock(before, after),
   };
 }
@@ -86,9 +87,17 @@ async function checkRecords(context, uncheckedRecords) {
   }
 }
 
-function describeChange({ definition }, { row }) {
-  const { title, details } = definition.describeRow(row);
-  return { title, details: row.active ? details : [...details, 'deactivated'] };
+function describeChange({ definition }, { action, before, row }) {
+  const listTexts = record => [
+    ...definition.describeRow(record),
+    ...(record.active ? [] : ['deactivated']),
+  ];
+  const texts = listTexts(row);
+  const [title, ...details] = texts;
+  if (action !== 'update') {
+    return { title, details };
+  }
+  return { title, details, replaced: listTexts(before).filter(text => !texts.includes(text)) };
 }
 
 async function saveChanges({ db, actor, definition }, changes) {
@@ -116,6 +125,15 @@ async function finishImport({ db, actor, definition, changes }) {
   }
 }
 
+/**
+ * `definition` has:
+ * - `table`, the `fields` to write, and the `schema` of a row's values;
+ * - `keyField`, which identifies a record, and `codeFields`, which hold codes;
+ * - `completeRow(fields, record)`: fills in defaults; `describeRow(row)`: a title, then details;
+ * - `listCodes(row)` for the registry;
+ * - `assertChangeAllowed(db, before, after)`, whose refusal is reported at `restrictedField`;
+ * - `needsNoStock(before, after)`, and the `stockColumn` that refers to the record.
+ */
 export function createMasterDataImporter(importContext, definition) {
   const context = { ...importContext, definition, changes: [], rowNumbersByKey: new Map() };
   return {

@@ -23,13 +23,9 @@ function cleanText(text) {
     .normalize('NFC');
 }
 
-function parseCode(text) {
-  if (SCIENTIFIC_PATTERN.test(text)) {
-    return {
-      message: `A spreadsheet turned this code into scientific notation (${text}) and lost its digits. ${RETYPE_ADVICE}`,
-    };
-  }
-  return { value: text };
+/** Without this, "kg." would be a unit of whole pieces. */
+function cleanKeyword(text) {
+  return text.normalize('NFKC').replace(/\.$/, '');
 }
 
 function parseBoolean(text) {
@@ -39,24 +35,37 @@ function parseBoolean(text) {
 
 const TEXT_PARSERS = {
   text: value => ({ value }),
-  keyword: text => ({ value: text.toLowerCase() }),
-  code: parseCode,
+  unit: text => ({ value: cleanKeyword(text) }),
+  keyword: text => ({ value: cleanKeyword(text).toLowerCase() }),
+  code: value => ({ value }),
   number: parseNumber,
   boolean: parseBoolean,
 };
+
+/** Says how a program damaged `text` on its way into the file, or returns null. */
+function describeDamage(text, type) {
+  if (FORMULA_ERROR_PATTERN.test(text)) {
+    return `The spreadsheet shows the error ${text} here instead of a value.`;
+  }
+  if (type !== 'text' && SCIENTIFIC_PATTERN.test(text)) {
+    return `A spreadsheet turned this into scientific notation (${text}), which drops digits. ${RETYPE_ADVICE}`;
+  }
+  if (text.includes('\ufffd')) {
+    return 'A letter here was lost when the file was saved in another encoding.';
+  }
+  return /\p{Cc}/u.test(text) ? 'This holds a hidden control character. Type it again.' : null;
+}
 
 function parseText(rawText, type, numberOptions) {
   if (rawText.length > MAX_CELL_LENGTH) {
     return { message: 'This cell is far too long.' };
   }
   const text = cleanText(rawText);
-  if (FORMULA_ERROR_PATTERN.test(text)) {
-    return { message: `The spreadsheet shows the error ${text} here instead of a value.` };
+  if (text === '') {
+    return {};
   }
-  if (text.includes('\ufffd')) {
-    return { message: 'A letter here was lost when the file was saved in another encoding.' };
-  }
-  return text === '' ? {} : TEXT_PARSERS[type](text, numberOptions);
+  const message = describeDamage(text, type);
+  return message ? { message } : TEXT_PARSERS[type](text, numberOptions);
 }
 
 function parseNumericCell(number, type) {

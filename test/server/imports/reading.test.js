@@ -56,9 +56,14 @@ describe('a CSV file', () => {
     ['has an unclosed quote', 'sku,name\n1,Mug\n2,"Bowl\n3,Cup', 'Row 3 has a quotation mark'],
     ['has an unquoted separator', 'sku,name\n1,Mug, blue', 'Row 2: This row has more cells'],
     ['has a barcode in scientific notation', 'sku;name;ean\n1;Mug;4,25E+11', 'scientific notation'],
+    ['has a control character', 'sku,name\n1,\u001b[32mMug', 'hidden control character'],
     ['has a formula error', 'sku,name\n1,#N/A', 'shows the error #N/A'],
   ])('is refused if it %s', async (_name, file, message) => {
     await expect(readValues(file)).rejects.toThrow(message);
+  });
+
+  test('may end a unit with a full stop', async () => {
+    expect(await readValues('sku,name,unit\n1,Tea,kg.')).toMatchObject([{ unit: 'kg' }]);
   });
 
   test('is refused past the row limit', async () => {

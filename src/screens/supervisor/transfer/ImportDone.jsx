@@ -1,3 +1,4 @@
+import { MAX_LABELS } from '@shelfhand/domain/labels.js';
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { EmptyState } from '../../../components/EmptyState.jsx';
@@ -18,7 +19,7 @@ export function ImportDone({ kind, answer }) {
         drawing="done"
         title={`${formatChangeCount(kind, answer)} imported`}
         message="Every row of the file is in."
-        action={IMPORT_VIEWS[kind].hasLabels && printAction}
+        action={IMPORT_VIEWS[kind].hasLabels && answer.rowCount <= MAX_LABELS && printAction}
       />
       <ImportTotals answer={answer} />
       <PrintLabelsSheet

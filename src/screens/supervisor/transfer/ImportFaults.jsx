@@ -1,6 +1,6 @@
+import { EmptyState } from '../../../components/EmptyState.jsx';
 import { MenuGroup } from '../../../components/MenuGroup.jsx';
 import { MenuRow } from '../../../components/MenuRow.jsx';
-import { EmptyState } from '../../../components/EmptyState.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Section } from '../../../components/Section.jsx';

@@ -58,13 +58,19 @@ export function ImportPreview({ answer, subject }) {
         </Notice>
       )}
       <Section title={sheetName ? `Preview of the sheet “${sheetName}”` : 'Preview'}>
-        {preview.map(({ row, action, title, details }) => (
+        {preview.map(({ row, action, title, details, replaced }) => (
           <RecordCard
             key={row}
             title={title}
             subtitle={[`Row ${row}`, ...details].join(' · ')}
             badge={ACTION_BADGES[action]}
-          />
+          >
+            {replaced?.length > 0 && (
+              <Text variant="secondary" color="warning">
+                Was: {replaced.join(' · ')}
+              </Text>
+            )}
+          </RecordCard>
         ))}
         {hiddenCount > 0 && (
           <Text variant="secondary" align="center">

@@ -18,7 +18,7 @@ export const IMPORT_VIEWS = {
   locations: {
     icon: MapPin,
     tone: 'putaway',
-    summary: 'Shelves, zones and walking order',
+    summary: 'Shelves and their zones',
     guidance: 'One row for each location. A code that is already here updates that location.',
     destination: ['MasterData', { tab: 'locations' }],
     hasLabels: true,
@@ -26,7 +26,7 @@ export const IMPORT_VIEWS = {
   stock: {
     icon: Boxes,
     tone: 'count',
-    summary: 'What is on the shelves when you start',
+    summary: 'What is on each shelf',
     guidance: 'One row for each item on each shelf. Import items and locations first.',
     destination: ['Stock'],
   },

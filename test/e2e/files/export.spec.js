@@ -1,0 +1,32 @@
+import { importCatalogue, importFile } from '../../support/imports.js';
+import { downloadFile } from '../support/files.js';
+import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { getRow, openFromMore, tapRow } from './steps.js';
+
+test.beforeEach(async ({ page, warehouse: { supervisor } }) => {
+  await importCatalogue(supervisor);
+  await importFile(supervisor, 'stock', ['sku,location,qty', 'BEANS,A-01,2.5']);
+  await openFromMore(page, supervisor, 'Export');
+});
+
+test('stock is downloaded as a dated CSV file', async ({ page }) => {
+  await expectAccessible(page);
+  const { name, bytes } = await downloadFile(getRow(page, 'Stock'));
+  expect(name).toMatch(/^stock-\d{4}-\d\d-\d\d\.csv$/);
+  expect(bytes.toString()).toContain('BEANS,Espresso beans,kg,A-01,Storage,2.5,0,2.5,No');
+});
+
+test('the chosen period limits the movements', async ({ page }) => {
+  const exportMovements = async period => {
+    await page.getByRole('radio', { name: period }).click();
+    return (await downloadFile(getRow(page, 'Movements'))).bytes.toString();
+  };
+  expect(await exportMovements('Last 7 days')).toContain('Opening stock');
+  expect(await exportMovements('Last month')).not.toContain('Opening stock');
+});
+
+test('an export without a connection says so', async ({ page, context }) => {
+  await context.setOffline(true);
+  await tapRow(page, 'Handovers');
+  await expect(page.getByText("Can't reach the server.").filter({ visible: true })).toBeVisible();
+});
