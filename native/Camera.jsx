@@ -19,17 +19,11 @@ const BARCODE_FORMATS = [
   'qr-code',
   'data-matrix',
 ];
-const ITF_14_LENGTH = 14;
 const DENIED_STATUS = { state: 'denied', openSettings: () => Linking.openSettings() };
 
 // Android's permission dialog sends the app to the background, which remounts this component.
 // Sharing the request keeps a refusal from bringing the dialog straight back.
 let permissionRequest;
-
-/** ITF has no length field, so part of an ITF-14 reads as a valid shorter code. */
-function isCompleteBarcode({ format, rawValue }) {
-  return format !== 'itf' || rawValue?.length === ITF_14_LENGTH;
-}
 
 /**
  * `resolution` is the sensor's, which is landscape. ML Kit gives boxes in the upright picture on
@@ -37,7 +31,7 @@ function isCompleteBarcode({ format, rawValue }) {
  */
 function toUprightFrame(barcodes, resolution, isPortrait) {
   const isTransposed = isPortrait && Platform.OS === 'ios';
-  const symbols = barcodes.filter(isCompleteBarcode).map(({ rawValue: code = '', boundingBox }) => {
+  const symbols = barcodes.map(({ rawValue: code = '', boundingBox }) => {
     const { left, top, right, bottom } = boundingBox;
     return isTransposed
       ? { code, left: top, top: left, right: bottom, bottom: right }

@@ -1,5 +1,8 @@
-/** The aiming frame's size as a fraction of the viewfinder's. It is centred. */
-export const AIM_SIZE = { width: 0.6, height: 0.68 };
+/** Returns the size of the aiming frame, which is centred in `view` and always landscape. */
+export function getAimSize(view) {
+  const width = view.width * 0.6;
+  return { width, height: Math.min(view.height * 0.7, width * 0.55) };
+}
 
 /** Returns the size in frame pixels of the centred part of `frame` that fills `view`. */
 export function getVisibleSize(frame, view) {
@@ -7,10 +10,10 @@ export function getVisibleSize(frame, view) {
   return { width: Math.round(view.width * scale), height: Math.round(view.height * scale) };
 }
 
-/** Measures the span from `start` to `end` against the frame's centre, in viewfinder lengths. */
-function measureSpan(start, end, frameLength, visibleLength) {
-  const offset = Math.abs((start + end - frameLength) / 2) / visibleLength;
-  return { offset, gap: Math.max(0, offset - (end - start) / 2 / visibleLength) };
+/** Returns how far the span's centre (`offset`) and nearest point (`gap`) are from the middle. */
+function measureSpan(start, end, frameLength) {
+  const offset = Math.abs(start + end - frameLength) / 2;
+  return { offset, gap: Math.max(0, offset - (end - start) / 2) };
 }
 
 /**
@@ -19,15 +22,15 @@ function measureSpan(start, end, frameLength, visibleLength) {
  */
 export function listSightings(frame, view) {
   const visible = getVisibleSize(frame, view);
+  const aim = getAimSize(visible);
   return frame.symbols.flatMap(({ code, left, top, right, bottom }) => {
-    const x = measureSpan(left, right, frame.width, visible.width);
-    const y = measureSpan(top, bottom, frame.height, visible.height);
-    if (x.gap > 0.5 || y.gap > 0.5) {
+    const x = measureSpan(left, right, frame.width);
+    const y = measureSpan(top, bottom, frame.height);
+    if (x.gap > visible.width / 2 || y.gap > visible.height / 2) {
       return [];
     }
     const isAimed =
-      (x.gap === 0 || x.offset <= AIM_SIZE.width / 2) &&
-      (y.gap === 0 || y.offset <= AIM_SIZE.height / 2);
-    return [{ code, isAimed, distance: Math.hypot(x.gap * visible.width, y.gap * visible.height) }];
+      (x.gap === 0 || x.offset <= aim.width / 2) && (y.gap === 0 || y.offset <= aim.height / 2);
+    return [{ code, isAimed, distance: Math.hypot(x.gap, y.gap) }];
   });
 }

@@ -1,4 +1,5 @@
 import { useContext, useEffect, useRef, useState } from 'react';
+import { Platform } from 'react-native';
 import { createFieldBurstReader } from './fieldBursts.js';
 import { TERMINATOR_PAIR_MS } from './keystrokes.js';
 import { ScanContext } from './scanContext.js';
@@ -32,6 +33,10 @@ export function useScanGuard(inputProps) {
     return Date.now() - lastScanTime.current <= TERMINATOR_PAIR_MS;
   }
 
+  // A browser reports key events, from which its adapter does the same more exactly.
+  if (Platform.OS === 'web') {
+    return inputProps;
+  }
   return {
     ...inputProps,
     onChangeText(text) {

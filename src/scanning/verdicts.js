@@ -1,4 +1,6 @@
+import { UNKNOWN_CODE_MESSAGE } from '@shelfhand/domain/messages.js';
+
 /** The verdict for a code that means nothing, outside any task. Each call gives a new object. */
 export function createUnknownVerdict() {
-  return { result: 'unknown', message: 'Code not recognised.' };
+  return { result: 'unknown', message: UNKNOWN_CODE_MESSAGE };
 }

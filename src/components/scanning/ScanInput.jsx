@@ -74,8 +74,8 @@ export function ScanInput({ onScan, verdict, manualEntry = false, paused = false
       <View style={styles.pad}>
         {usesCamera ? (
           <Viewfinder
-            isActive={isActive}
-            isReading={!paused && !isCovered}
+            isActive={isActive && !paused}
+            isReading={!isCovered}
             aimColor={aimColor}
             status={cameraStatus}
             onStatus={setCameraStatus}

@@ -10,6 +10,10 @@ import { useIsRecent } from './useIsRecent.js';
 
 const FLASH_MS = 300;
 
+function getExplanation({ message, hint }) {
+  return hint ? `${message} ${hint}` : message;
+}
+
 /** Returns a number that changes whenever `value` changes identity. */
 function useChangeCount(value) {
   const [last, setLast] = useState({ value, count: 0 });
@@ -28,8 +32,8 @@ export function VerdictBanner({ verdict, onUndo, action, style }) {
 
   useEffect(() => {
     if (verdict) {
-      const text = [verdict.title, verdict.message].filter(Boolean).join('. ');
-      AccessibilityInfo.announceForAccessibility(text);
+      const title = verdict.title ? `${verdict.title}. ` : '';
+      AccessibilityInfo.announceForAccessibility(title + getExplanation(verdict));
     }
   }, [verdict]);
 
@@ -53,7 +57,7 @@ export function VerdictBanner({ verdict, onUndo, action, style }) {
           </Text>
         ) : null}
         <Text variant={verdict.title ? 'body' : 'subtitle'} color="onSolid">
-          {verdict.message}
+          {getExplanation(verdict)}
         </Text>
       </View>
       {link && (

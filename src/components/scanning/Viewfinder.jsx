@@ -1,10 +1,10 @@
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { memo, useCallback, useRef, useState } from 'react';
+import { memo, useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { usePlatform } from '../../hooks/usePlatform.js';
-import { AIM_SIZE, listSightings } from '../../scanning/aim.js';
+import { getAimSize, listSightings } from '../../scanning/aim.js';
 import { createSightingTracker } from '../../scanning/sightingTracker.js';
 import { useIsForeground } from '../../scanning/useIsForeground.js';
 import { createStyles, radius, sizes, spacing, useColors } from '../../theme/index.js';
@@ -33,19 +33,19 @@ export const Viewfinder = memo(function ViewfinderContent({
   const [isTorchOn, setIsTorchOn] = useState(false);
   const [attemptCount, setAttemptCount] = useState(0);
   const [tracker] = useState(createSightingTracker);
-  const viewSize = useRef(null);
+  const [viewSize, setViewSize] = useState(null);
 
   const handleFrame = useCallback(
     frame => {
       if (!isReading) {
         return;
       }
-      const code = tracker.trackFrame(listSightings(frame, viewSize.current ?? frame), Date.now());
+      const code = tracker.trackFrame(listSightings(frame, viewSize ?? frame), Date.now());
       if (code !== null) {
         onScan({ code, source: 'camera' });
       }
     },
-    [isReading, tracker, onScan],
+    [isReading, tracker, viewSize, onScan],
   );
 
   function renderOverlay() {
@@ -58,7 +58,10 @@ export const Viewfinder = memo(function ViewfinderContent({
     }
     return (
       <>
-        <View testID="aim" style={[styles.aim, { borderColor: colors[aimColor] }]} />
+        <View
+          testID="aim"
+          style={[styles.aim, viewSize && getAimSize(viewSize), { borderColor: colors[aimColor] }]}
+        />
         <View style={styles.controls}>
           <CameraButton icon={Pause} label="Pause the camera" onPress={() => setIsPaused(true)} />
           {status?.hasTorch && (
@@ -77,9 +80,7 @@ export const Viewfinder = memo(function ViewfinderContent({
   return (
     <View
       style={[StyleSheet.absoluteFill, styles.viewfinder]}
-      onLayout={({ nativeEvent }) => {
-        viewSize.current = nativeEvent.layout;
-      }}
+      onLayout={event => setViewSize(event.nativeEvent.layout)}
     >
       {isActive && isForeground && !isPaused && (
         <Camera
@@ -109,8 +110,6 @@ function CameraButton({ icon, label, isOn = false, onPress }) {
 const useStyles = createStyles(colors => ({
   viewfinder: { alignItems: 'center', justifyContent: 'center' },
   aim: {
-    width: `${AIM_SIZE.width * 100}%`,
-    height: `${AIM_SIZE.height * 100}%`,
     borderWidth: 3,
     borderRadius: radius.lg,
     // Dims the picture outside the frame, which also keeps a white frame visible on a white label.
