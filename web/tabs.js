@@ -3,6 +3,19 @@ const LOCK_TIMEOUT_MS = 45_000;
 
 const channel = new BroadcastChannel('shelfhand');
 
+/** Follows `work` to its end even if the lock is taken away, so the caller never runs two at once. */
+async function runLocked(name, options, work) {
+  let result;
+  try {
+    return await navigator.locks.request(name, options, () => (result = work()));
+  } catch (error) {
+    if (result) {
+      return result;
+    }
+    throw error;
+  }
+}
+
 /** Coordinates the tabs in which the app is open. */
 export const tabs = {
   broadcast: message => channel.postMessage(message),
@@ -21,12 +34,12 @@ export const tabs = {
     }
     try {
       const signal = AbortSignal.timeout(LOCK_TIMEOUT_MS);
-      return await navigator.locks.request(name, { signal }, work);
+      return await runLocked(name, { signal }, work);
     } catch (error) {
       if (error.name !== 'TimeoutError') {
         throw error;
       }
-      return navigator.locks.request(name, { steal: true }, work);
+      return runLocked(name, { steal: true }, work);
     }
   },
 };

@@ -13,6 +13,7 @@ export function StoreProvider({ platform, fallback = null, children }) {
     startingRuntime.start().then(() => isMounted && setRuntime(startingRuntime));
     return () => {
       isMounted = false;
+      setRuntime(null);
       startingRuntime.stop();
     };
   }, [platform]);

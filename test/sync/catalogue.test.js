@@ -1,7 +1,8 @@
 import { jest } from '@jest/globals';
 import { createCatalogue } from '../../src/store/sync/catalogue.js';
 import { createMemoryStorage } from '../stand-in/device.js';
-import { stopAllPhones, waitUntil } from './phone.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { stopAllPhones } from './phone.js';
 import { startPick } from './pickFixture.js';
 
 afterEach(stopAllPhones);

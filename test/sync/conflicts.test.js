@@ -1,5 +1,6 @@
 import { getPrompt } from '@shelfhand/domain/flows/prompt.js';
-import { stopAllPhones, waitUntil } from './phone.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { stopAllPhones } from './phone.js';
 import { startPick } from './pickFixture.js';
 
 afterEach(stopAllPhones);

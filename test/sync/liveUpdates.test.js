@@ -5,7 +5,7 @@ import { runTransaction } from '../../server/db/transaction.js';
 import { publishChange } from '../../server/live/publish.js';
 import { startTestServer } from '../support/server.js';
 import { createTestWarehouse } from '../support/warehouse.js';
-import { waitUntil } from './phone.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 let server;
 let warehouse;

@@ -1,24 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import { createRuntime } from '../../src/store/runtime.js';
 import { selectSession } from '../../src/store/session.js';
 import { signIn, signOut } from '../../src/store/sessionThunks.js';
 import { performAction } from '../../src/store/work/performAction.js';
 import { selectMyWork, selectSyncStatus, selectTask } from '../../src/store/work/selectors.js';
 
-const WAIT_TIMEOUT_MS = 20_000;
-const POLL_INTERVAL_MS = 5;
-
 const runningPhones = new Set();
-
-export async function waitUntil(predicate) {
-  const deadline = performance.now() + WAIT_TIMEOUT_MS;
-  while (!(await predicate())) {
-    if (performance.now() > deadline) {
-      throw new Error(`Timed out waiting for ${predicate}`);
-    }
-    await sleep(POLL_INTERVAL_MS);
-  }
-}
 
 /** Starts the app's real store and sync engine on `platform`, without any screen. */
 export async function startPhone(platform) {

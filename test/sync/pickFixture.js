@@ -1,6 +1,7 @@
 import { createDeviceAdapters } from '../stand-in/device.js';
 import { createStandIn } from '../stand-in/standIn.js';
-import { startPhone, waitUntil } from './phone.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { startPhone } from './phone.js';
 
 /** A signed-in phone at the first shelf of a started pick: 5 MUG from A-01, then 2 TOWEL from B-01. */
 export async function startPick({ mugQty = 5, ...adapters } = {}) {

@@ -1,6 +1,7 @@
 import { MAX_SYNC_ACTIONS } from '@shelfhand/domain/limits.js';
 import { buildErrorAnswer } from '../stand-in/answers.js';
-import { stopAllPhones, waitUntil } from './phone.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { stopAllPhones } from './phone.js';
 import { startPick } from './pickFixture.js';
 
 afterEach(stopAllPhones);

@@ -7,6 +7,6 @@ beforeAll(async () => (server = await startTestServer()));
 afterAll(() => server.stop());
 
 test('every accepted action is applied exactly once or shown as a conflict', async () => {
-  const { faults } = await runSimulation(server, { seed: 1, actionCount: 600 });
+  const { faults } = await runSimulation(server, { seed: 1, actionCount: 1000 });
   expect(faults).toEqual([]);
 }, 180_000);

@@ -1,6 +1,7 @@
 import { jest } from '@jest/globals';
 import { createMemoryStorage } from '../stand-in/device.js';
-import { stopAllPhones, waitUntil } from './phone.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { stopAllPhones } from './phone.js';
 import { startPick } from './pickFixture.js';
 
 afterEach(() => {

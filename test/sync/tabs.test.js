@@ -1,5 +1,6 @@
 import { createTabFactory } from '../stand-in/device.js';
-import { startPhone, stopAllPhones, waitUntil } from './phone.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { startPhone, stopAllPhones } from './phone.js';
 import { startPick } from './pickFixture.js';
 
 afterEach(stopAllPhones);

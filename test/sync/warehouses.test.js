@@ -4,7 +4,8 @@ import { createNetworkError } from '../stand-in/network.js';
 import { createItem, createLocation, releaseReceive } from '../support/scenarios.js';
 import { startTestServer } from '../support/server.js';
 import { createTestWarehouse } from '../support/warehouse.js';
-import { stopAllPhones, waitUntil } from './phone.js';
+import { waitUntil } from '../support/waitUntil.js';
+import { stopAllPhones } from './phone.js';
 import { createServerPlatform, startSignedInPhone } from './serverPhone.js';
 
 let server;

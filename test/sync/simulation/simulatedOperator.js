@@ -90,7 +90,7 @@ export async function startSimulatedOperator({ server, person, seed, masterData,
 
     /** Takes one step. Resolves to false if there was nothing to do. */
     async takeStep() {
-      if (random.hasChance(0.02)) {
+      if (random.hasChance(0.012)) {
         const name = random.pickOne(Object.keys(deviceFaults));
         history.countEvent(name);
         await deviceFaults[name]();
@@ -100,12 +100,12 @@ export async function startSimulatedOperator({ server, person, seed, masterData,
       offlineStepsLeft = task ? Math.max(offlineStepsLeft - 1, 0) : 0;
       network.setOnline(offlineStepsLeft === 0);
       // Nobody works this fast, so "Try now" stands in for the time that a back-off would take.
-      if (!task || random.hasChance(0.05)) {
+      if (!task || random.hasChance(0.02)) {
         await phone.syncNow();
       } else {
         const isRefused = performAction(task).result !== 'ok';
         taskId = isRefused && random.hasChance(0.3) ? null : task.id;
-        if (random.hasChance(0.1)) {
+        if (random.hasChance(0.04)) {
           phone.syncNow();
         }
       }

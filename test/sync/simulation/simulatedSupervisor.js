@@ -47,8 +47,8 @@ export function createSimulatedSupervisor({ warehouse, operators, random, master
       return openCount(warehouse, { locations, ...chooseAssignee() });
     }
     return random.hasChance(0.35)
-      ? releaseReceive(warehouse, chooseLines(20), chooseAssignee())
-      : releasePick(warehouse, chooseLines(12), { allowPartial: true, ...chooseAssignee() });
+      ? releaseReceive(warehouse, chooseLines(30), chooseAssignee())
+      : releasePick(warehouse, chooseLines(18), { allowPartial: true, ...chooseAssignee() });
   }
 
   async function withdrawTask({ id, type }) {

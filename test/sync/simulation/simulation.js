@@ -8,7 +8,11 @@ import { createMasterData, createSimulatedSupervisor } from './simulatedSupervis
 import { verifySimulation } from './verification.js';
 
 const OPERATOR_COUNT = 3;
-const STEPS_PER_TURN = 15;
+const STEPS_PER_TURN = 30;
+
+function isAffectedByCount({ freezes, lines }) {
+  return freezes.length > 0 || lines.some(({ reason }) => reason?.startsWith('Cut after count'));
+}
 
 function createHistory() {
   const history = {
@@ -18,8 +22,7 @@ function createHistory() {
     progressByTaskId: new Map(),
     eventCounts: {},
     countEvent: name => (history.eventCounts[name] = (history.eventCounts[name] ?? 0) + 1),
-    isUndisturbed: ({ id, freezes, conflicts }) =>
-      !history.disturbedTaskIds.has(id) && freezes.length === 0 && conflicts.length === 0,
+    isUndisturbed: task => !history.disturbedTaskIds.has(task.id) && !isAffectedByCount(task),
   };
   return history;
 }
