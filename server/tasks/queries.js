@@ -101,6 +101,14 @@ async function attachLines(db, taskRows) {
   return attachChildren(taskRows, 'lines', lines);
 }
 
+/** A submitted figure would give a recount away, and once approved it is the stock level. */
+function hideSubmittedFigures(task) {
+  const isSubmittedCount = task.type === 'count' && task.finishedAt !== null;
+  return isSubmittedCount
+    ? { ...task, lines: task.lines.map(line => ({ ...line, qtyDone: null })) }
+    : task;
+}
+
 export async function listTasks(db, actor, query) {
   const { warehouseId } = actor;
   const assigneeCondition = matchAssignee(actor, query.assignee);
@@ -125,7 +133,11 @@ export async function listTasks(db, actor, query) {
       ),
   );
   const rows = data.map(task => ({ ...task, attention: attentionByTaskId.get(task.id) ?? null }));
-  return { data: await attachLines(db, rows), next };
+  const listedTasks = await attachLines(db, rows);
+  return {
+    data: actor.role === 'supervisor' ? listedTasks : listedTasks.map(hideSubmittedFigures),
+    next,
+  };
 }
 
 const SCAN_FILTERS = {

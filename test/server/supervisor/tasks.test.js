@@ -73,6 +73,14 @@ describe('GET /tasks', () => {
     },
   );
 
+  test('an operator cannot read back the figures of a submitted count', async () => {
+    await countBowls(warehouse, 7);
+
+    const { data } = await warehouse.operator.get('/tasks?type=count');
+
+    expect(data[0].lines.map(line => line.qtyDone)).not.toContain(7);
+  });
+
   test('an operator who asks for the tasks of another gets 403', async () => {
     const { status } = await colleague.request('GET', `/tasks?assignee=${warehouse.operator.id}`);
 

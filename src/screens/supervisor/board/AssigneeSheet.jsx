@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { List } from '../../../components/List.jsx';
+import { Notice } from '../../../components/Notice.jsx';
 import { OptionRow } from '../../../components/OptionRow.jsx';
 import { ResourceView } from '../../../components/ResourceView.jsx';
 import { SearchField } from '../../../components/SearchField.jsx';
@@ -47,7 +48,7 @@ export function AssigneeSheet({ title, value, heldPicks = [], onSelect, onClose 
   const hasSearch = people.length >= MIN_PEOPLE_FOR_SEARCH;
   const options = [
     ...listAssigneeOptions(people, heldPicks),
-    { value: null, label: 'Nobody yet', description: 'Waits on the board as unassigned' },
+    { value: null, label: 'Leave unassigned', description: 'It waits on the board' },
   ];
   const renderOption = option => (
     <OptionRow
@@ -64,7 +65,12 @@ export function AssigneeSheet({ title, value, heldPicks = [], onSelect, onClose 
           hasSearch ? (
             <SearchableOptions options={options} renderOption={renderOption} />
           ) : (
-            <Stack gap="sm">{options.map(renderOption)}</Stack>
+            <Stack gap="sm">
+              {people.length === 0 && (
+                <Notice>There are no operators yet. Add them under More, Master Data.</Notice>
+              )}
+              {options.map(renderOption)}
+            </Stack>
           )
         }
       </ResourceView>

@@ -9,8 +9,8 @@ export function BoardTaskCard({ task, onAssign, ...props }) {
   const dates = useDates();
   const now = useNow();
   const title = formatTaskTitle(task);
-  const canAssign = Boolean(onAssign) && task.status === 'open';
-  const hasBadge = !canAssign || task.attention || isOverdue(task, now);
+  const canAssign = Boolean(onAssign) && task.status === 'open' && !task.attention;
+  const hasBadge = !canAssign || isOverdue(task, now);
   const hasProgress = task.status === 'in_progress' && task.lines.length > 0 && !task.attention;
   return (
     <TaskCard

@@ -6,6 +6,8 @@ import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
 import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
+import { StyleSheet } from 'react-native';
+import { HomeHeader } from '../../../components/HomeHeader.jsx';
 import { MenuGroup } from '../../../components/MenuGroup.jsx';
 import { MenuRow } from '../../../components/MenuRow.jsx';
 import { ProgressBar } from '../../../components/ProgressBar.jsx';
@@ -13,6 +15,7 @@ import { Row } from '../../../components/Row.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { Stack } from '../../../components/Stack.jsx';
 import { Text } from '../../../components/Text.jsx';
+import { sizes } from '../../../theme/index.js';
 
 function listSetupSteps(setup) {
   return [
@@ -60,7 +63,11 @@ export function SetupChecklist({ setup }) {
   const steps = listSetupSteps(setup);
   const doneCount = steps.filter(step => step.isDone).length;
   return (
-    <Screen>
+    <Screen
+      width="full"
+      header={<HomeHeader title="Task Board" subtitle="No tasks yet" />}
+      contentStyle={styles.content}
+    >
       <Stack gap="sm">
         <Row wrap justify="space-between">
           <Text role="heading" variant="title">
@@ -93,3 +100,7 @@ export function SetupChecklist({ setup }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { maxWidth: sizes.column },
+});

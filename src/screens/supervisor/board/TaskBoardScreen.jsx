@@ -18,23 +18,30 @@ export function TaskBoardScreen({ navigation }) {
   const { selectedId, openDetail } = useDetailPane('BoardTask', 'taskId');
   usePolling(summary?.inProgressCount > 0);
 
+  function openTask(task) {
+    if (task.attention?.type === 'review') {
+      navigation.navigate('CountReview', { countId: task.sourceId });
+    } else {
+      openDetail(task.id);
+    }
+  }
+
+  if (summary && !summary.setup.hasTasks) {
+    return <SetupChecklist setup={summary.setup} />;
+  }
   return (
     <ListScreen
       header={<BoardHeader summary={summary} filters={filters} onChange={setFilters} />}
       detail={selectedId ? <TaskPage key={selectedId} taskId={selectedId} /> : <TodayScreen />}
     >
-      {summary && !summary.setup.hasTasks ? (
-        <SetupChecklist setup={summary.setup} />
-      ) : (
-        <TaskList
-          summary={summary}
-          filters={filters}
-          openTaskId={selectedId}
-          onChangeFilters={setFilters}
-          onOpenTask={openDetail}
-          onOpenToday={() => (isWide ? openDetail(null) : navigation.navigate('Today'))}
-        />
-      )}
+      <TaskList
+        summary={summary}
+        filters={filters}
+        openTaskId={selectedId}
+        onChangeFilters={setFilters}
+        onOpenTask={openTask}
+        onOpenToday={() => (isWide ? openDetail(null) : navigation.navigate('Today'))}
+      />
     </ListScreen>
   );
 }

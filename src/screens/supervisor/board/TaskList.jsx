@@ -68,7 +68,7 @@ export function TaskList({
       <BoardTaskCard
         task={task}
         selected={task.id === openTaskId}
-        onPress={() => onOpenTask(task.id)}
+        onPress={() => onOpenTask(task)}
         onLongPress={isActiveTask(task) ? () => setCheckedTasks([task]) : undefined}
         onAssign={() => setTasksToAssign([task])}
       />

@@ -94,7 +94,7 @@ function describeScans({ scanCount, acceptedCount, isSample }) {
     return 'Nothing has been scanned today.';
   }
   const scans = `${isSample ? 'the latest ' : ''}${formatCount(scanCount, 'scan')}`;
-  return `${acceptedCount} of ${scans} accepted, ${scanCount - acceptedCount} refused.`;
+  return `${acceptedCount} of ${scans} accepted`;
 }
 
 export function RightFirstTimeCard({ scans }) {

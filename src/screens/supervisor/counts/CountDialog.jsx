@@ -34,7 +34,7 @@ export function CountDialog({ name, count, onClose }) {
       return (
         <FollowUpTaskSheet
           title={`Recount ${count.ref}`}
-          message={`This round’s figures are kept and the stock stays frozen. ${count.assigneeName} counted it; somebody else gives a second opinion.`}
+          message="This round’s figures are kept and the stock stays frozen. Choose another operator for a second opinion."
           submitLabel="Start recount"
           path={`${path}/recount`}
           assigneeId={count.assigneeId}

@@ -9,10 +9,10 @@ import { useBadgeCounts } from '../../../hooks/useBadgeCounts.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { ListScreen } from '../records/ListScreen.jsx';
 import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
-import { joinParts, summariseNames } from '../records/text.js';
+import { joinParts } from '../records/text.js';
 import { useDetailPane } from '../records/useDetailPane.js';
 import { CountPage } from './CountPage.jsx';
-import { describeCountResult, getCountBadge } from './countText.js';
+import { describeCount, getCountBadge } from './countText.js';
 
 const EMPTY_STATES = {
   active: {
@@ -50,11 +50,7 @@ export function CountsScreen({ navigation }) {
     <TaskCard
       type="count"
       title={joinParts(count.ref, count.round > 1 && `round ${count.round}`)}
-      subtitle={joinParts(
-        summariseNames(count.lines.map(line => line.locationCode)),
-        count.assigneeName ?? 'Unassigned',
-        describeCountResult(count),
-      )}
+      subtitle={describeCount(count)}
       badge={getCountBadge(count)}
       selected={count.id === selectedId}
       onPress={() => openDetail(count.id)}

@@ -1,5 +1,6 @@
 import { formatCount } from '@shelfhand/domain/messages.js';
 import { COUNT_STATUS_LABELS } from '@shelfhand/domain/vocabulary.js';
+import { joinParts, summariseNames } from '../records/text.js';
 
 const STATUS_TONES = {
   open: 'neutral',
@@ -28,6 +29,11 @@ export function describeCountResult(count) {
     return 'No differences';
   }
   return `${differingCount} of ${lineCount} ${differingCount === 1 ? 'differs' : 'differ'}`;
+}
+
+export function describeCount(count) {
+  const locationCodes = summariseNames(count.lines.map(line => line.locationCode));
+  return `${joinParts(locationCodes, describeCountResult(count))}\n${count.assigneeName ?? 'Unassigned'}`;
 }
 
 export function getCountLineKey(line) {

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
+import FileText from 'lucide-react-native/icons/file-text';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -25,8 +26,16 @@ import {
   formatDiscrepancyGoods,
   formatDiscrepancyTitle,
   formatReason,
+  formatRefusal,
 } from './discrepancyText.js';
 import { RemedyDialog, RemedyMenu } from './Remedies.jsx';
+
+const ORDER_ROUTES_BY_TASK_TYPE = {
+  receive: 'PurchaseOrder',
+  pick: 'SalesOrder',
+  pack: 'SalesOrder',
+  handover: 'SalesOrder',
+};
 
 function Finding({ discrepancy }) {
   const dates = useDates();
@@ -39,7 +48,7 @@ function Finding({ discrepancy }) {
         SKU: discrepancy.sku,
         Suggested: details.suggestedLocationCode,
         [discrepancy.type === 'override' ? 'Placed at' : 'Location']: discrepancy.locationCode,
-        'Reported by': discrepancy.reportedByName,
+        [discrepancy.type === 'conflict' ? 'Operator' : 'Reported by']: discrepancy.reportedByName,
         Time: dates.formatDateTime(discrepancy.createdAt),
       }}
     >
@@ -62,7 +71,10 @@ function RefusalCard({ refusal }) {
     <Card style={styles.refusal}>
       <Text weight="semibold">{refusal.summary}</Text>
       <Text variant="secondary">
-        {joinParts(refusal.deviceTime && dates.formatDateTime(refusal.deviceTime), refusal.message)}
+        {joinParts(
+          refusal.deviceTime && dates.formatDateTime(refusal.deviceTime),
+          formatRefusal(refusal.message),
+        )}
       </Text>
     </Card>
   );
@@ -71,6 +83,7 @@ function RefusalCard({ refusal }) {
 function RelatedWork({ discrepancy }) {
   const navigation = useNavigation();
   const { countId, restTaskId } = discrepancy.details;
+  const orderRoute = ORDER_ROUTES_BY_TASK_TYPE[discrepancy.taskType];
   const openTask = taskId => navigation.navigate('BoardTask', { taskId });
   return (
     <MenuGroup>
@@ -98,16 +111,23 @@ function RelatedWork({ discrepancy }) {
         description="The task and its scans"
         onPress={() => openTask(discrepancy.taskId)}
       />
+      {orderRoute && (
+        <MenuRow
+          icon={FileText}
+          label={`Order ${discrepancy.ref}`}
+          description={discrepancy.partyName}
+          onPress={() => navigation.navigate(orderRoute, { orderId: discrepancy.sourceId })}
+        />
+      )}
     </MenuGroup>
   );
 }
 
 function DiscrepancyView({ resource, discrepancy }) {
-  const navigation = useNavigation();
   const dates = useDates();
   const [dialog, setDialog] = useState(null);
   const { refusals = [], instructions = [] } = discrepancy.details;
-  const { taskId, taskType, resolved } = discrepancy;
+  const { resolved } = discrepancy;
   return (
     <>
       <RecordScreen

@@ -1,3 +1,4 @@
+import { REFUSALS } from '@shelfhand/domain/messages.js';
 import { formatItemQuantity } from '@shelfhand/domain/quantities.js';
 import { DISCREPANCY_TYPE_LABELS, PROBLEM_REASON_LABELS } from '@shelfhand/domain/vocabulary.js';
 import CloudAlert from 'lucide-react-native/icons/cloud-alert';
@@ -17,10 +18,19 @@ export const DISCREPANCY_APPEARANCES = {
   conflict: { icon: CloudAlert, tone: 'bad' },
 };
 
+/** Rewords the one refusal that addresses the operator as "you". */
+export function formatRefusal(message) {
+  return message === REFUSALS.reassigned.message
+    ? 'Work arrived after the task was taken back.'
+    : message;
+}
+
 export function formatReason({ type, reason }) {
-  return type === 'problem' && Object.hasOwn(PROBLEM_REASON_LABELS, reason)
-    ? PROBLEM_REASON_LABELS[reason]
-    : reason;
+  if (type === 'conflict') {
+    return formatRefusal(reason);
+  }
+  const isListed = type === 'problem' && Object.keys(PROBLEM_REASON_LABELS).includes(reason);
+  return isListed ? PROBLEM_REASON_LABELS[reason] : reason;
 }
 
 export function formatDiscrepancyTitle({ type, ref }) {

@@ -84,6 +84,20 @@ function AddLineButtons({ control, onAddItem, onScanCode }) {
   );
 }
 
+/** Names the first faulty line, which may be scrolled out of view. */
+function SaveFooter({ control, onSave }) {
+  const lineErrors = useFormState({ control }).errors.lines;
+  const faultyIndex = Array.isArray(lineErrors) ? lineErrors.findIndex(Boolean) : -1;
+  return (
+    <FormFooter
+      control={control}
+      note={faultyIndex >= 0 && `Check line ${faultyIndex + 1}.`}
+      label="Save order"
+      onPress={onSave}
+    />
+  );
+}
+
 function OrderForm({ kind, order, onSaved }) {
   const { post, patch } = useWrite();
   const listRef = useRef(null);
@@ -115,7 +129,7 @@ function OrderForm({ kind, order, onSaved }) {
     <Screen
       scroll={false}
       header={<PageHeader title={order ? `Edit ${order.ref}` : `New ${kind.noun}`} />}
-      footer={<FormFooter control={control} label="Save order" onPress={saveOrder} />}
+      footer={<SaveFooter control={control} onSave={saveOrder} />}
     >
       <List
         ref={listRef}
@@ -136,7 +150,7 @@ function OrderForm({ kind, order, onSaved }) {
               control={control}
               name="ref"
               label="Reference"
-              placeholder={kind.refExample}
+              placeholder={`Such as ${kind.refExample}`}
               autoCapitalize="characters"
               autoCorrect={false}
             />

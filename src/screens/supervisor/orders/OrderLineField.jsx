@@ -1,8 +1,4 @@
-import {
-  formatQuantity,
-  isMeasuredUnit,
-  subtractQuantities,
-} from '@shelfhand/domain/quantities.js';
+import { formatQuantity, isMeasuredUnit } from '@shelfhand/domain/quantities.js';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useFormState, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -13,6 +9,7 @@ import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { spacing } from '../../../theme/index.js';
 import { joinParts } from '../records/text.js';
+import { getShortageBadge, predictShortQuantity } from './orderProgress.js';
 
 export function describeAvailability({ sku, qtyAvailable, unit }) {
   return joinParts(sku, `${formatQuantity(qtyAvailable, isMeasuredUnit(unit) && unit)} available`);
@@ -21,19 +18,15 @@ export function describeAvailability({ sku, qtyAvailable, unit }) {
 /** One line of the order form. `item` is shown, and is no part of what is saved. */
 export function OrderLineField({ kind, control, index, item, onRemove }) {
   const name = `lines.${index}.${kind.qtyField}`;
-  const qty = useWatch({ control, name });
+  const lines = useWatch({ control, name: 'lines' });
   const itemError = useFormState({ control }).errors.lines?.[index]?.itemId?.message;
-  const isShort = kind.name === 'sales' && qty > item.qtyAvailable;
+  // The watched lines lag a render behind a line that has just been added.
+  const canBeShort = kind.name === 'sales' && index < lines.length;
   return (
     <RecordCard
       title={item.name}
       subtitle={describeAvailability(item)}
-      badge={
-        isShort && {
-          label: `${formatQuantity(subtractQuantities(qty, item.qtyAvailable))} short`,
-          tone: 'warning',
-        }
-      }
+      badge={canBeShort && getShortageBadge(predictShortQuantity(lines, index, item.qtyAvailable))}
     >
       <Field error={itemError}>
         <Row align="flex-start">

@@ -28,6 +28,8 @@ function OrderList({ kind, selectedId, onOpenOrder }) {
   const search = useSearch();
   const [status, setStatus] = useState(null);
   const source = usePagedList(kind.path, { status, q: search.query });
+  const isFiltered = Boolean(status || search.text || search.query);
+  const hasSearch = isFiltered || source.isLoading || source.rows.length > 0;
   const noOrders = {
     drawing: 'orders',
     title: `No ${kind.noun}s yet`,
@@ -56,16 +58,18 @@ function OrderList({ kind, selectedId, onOpenOrder }) {
       source={source}
       renderRow={renderOrder}
       header={
-        <SearchBar search={search} placeholder="Search" label="Search orders">
-          <FilterChip
-            label="Status"
-            options={listFilterOptions('Any status', kind.statusLabels)}
-            value={status}
-            onChange={setStatus}
-          />
-        </SearchBar>
+        hasSearch && (
+          <SearchBar search={search} placeholder="Search" label="Search orders">
+            <FilterChip
+              label="Status"
+              options={listFilterOptions('Any status', kind.statusLabels)}
+              value={status}
+              onChange={setStatus}
+            />
+          </SearchBar>
+        )
       }
-      empty={status || search.query ? NO_MATCHES : noOrders}
+      empty={isFiltered ? NO_MATCHES : noOrders}
       hasFloatingButton
     />
   );

@@ -109,7 +109,7 @@ export function SalesOrderPage({ orderId }) {
             kind={ORDER_KINDS.sales}
             resource={resource}
             tasks={tasks}
-            renderLine={line => <SalesLineCard order={order} line={line} />}
+            renderLine={(line, index) => <SalesLineCard order={order} line={line} index={index} />}
             footer={
               order.status !== 'cancelled' && (
                 <SalesOrderFooter order={order} onOpenDialog={setDialog} />

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@shelfhand/domain/messages.js';
-import { formatQuantity, subtractQuantities } from '@shelfhand/domain/quantities.js';
+import { formatQuantity } from '@shelfhand/domain/quantities.js';
 import { StyleSheet } from 'react-native';
 import { Notice } from '../../../components/Notice.jsx';
 import { Section } from '../../../components/Section.jsx';
@@ -9,32 +9,30 @@ import { describeParcels } from '../handovers/ParcelCard.jsx';
 import { FactCard } from '../records/FactCard.jsx';
 import { FigureCard } from '../records/FigureCard.jsx';
 import { formatSku } from '../records/text.js';
-import { countShortLines, getShortQuantity } from './orderProgress.js';
+import {
+  countShortLines,
+  getShortageBadge,
+  getShortQuantity,
+  predictShortQuantity,
+} from './orderProgress.js';
 
-export function SalesLineCard({ order, line }) {
-  const shortQty =
-    order.status === 'open'
-      ? subtractQuantities(line.qtyOrdered, line.qtyAvailable)
-      : getShortQuantity(order, line);
-  const progressFigures =
-    order.status === 'open'
-      ? [
-          {
-            label: 'Available',
-            value: formatQuantity(line.qtyAvailable),
-            color: shortQty > 0 ? 'bad' : 'text',
-          },
-        ]
-      : [
-          { label: 'Picked', value: formatQuantity(line.qtyPicked) },
-          { label: 'Packed', value: formatQuantity(line.qtyPacked) },
-        ];
+export function SalesLineCard({ order, line, index }) {
+  const isOpen = order.status === 'open';
+  const shortQty = isOpen
+    ? predictShortQuantity(order.lines, index, line.qtyAvailable)
+    : getShortQuantity(order, line);
+  const quantities = isOpen
+    ? { Ordered: line.qtyOrdered, Available: line.qtyAvailable }
+    : { Ordered: line.qtyOrdered, Picked: line.qtyPicked, Packed: line.qtyPacked };
   return (
     <FigureCard
       title={line.name}
       subtitle={formatSku(line)}
-      badge={shortQty > 0 && { label: `${formatQuantity(shortQty)} short`, tone: 'bad' }}
-      figures={[{ label: 'Ordered', value: formatQuantity(line.qtyOrdered) }, ...progressFigures]}
+      badge={getShortageBadge(shortQty)}
+      figures={Object.entries(quantities).map(([label, qty]) => ({
+        label,
+        value: formatQuantity(qty),
+      }))}
     />
   );
 }

@@ -4,7 +4,7 @@ import {
   SALES_ORDER_STATUS_LABELS,
 } from '@shelfhand/domain/vocabulary.js';
 import FileInput from 'lucide-react-native/icons/file-input';
-import FileOutput from 'lucide-react-native/icons/file-output';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
 /** What differs between sales and purchase orders, which share their list, form and page. */
 export const ORDER_KINDS = {
@@ -17,7 +17,7 @@ export const ORDER_KINDS = {
     routeName: 'SalesOrder',
     schema: salesOrderSchema,
     statusLabels: SALES_ORDER_STATUS_LABELS,
-    icon: FileOutput,
+    icon: ReceiptText,
     tone: 'pick',
     partyField: 'customerName',
     partyLabel: 'Customer',

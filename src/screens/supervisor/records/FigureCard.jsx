@@ -1,22 +1,41 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { LabelValue } from '../../../components/LabelValue.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Row } from '../../../components/Row.jsx';
 
+// From this window width, a detail pane has room for a line's name and figures in one row.
+const SINGLE_ROW_BREAKPOINT = 1200;
+
 /** A line of a record with its quantities side by side. `figures` is `[{label, value, color?}]`. */
 export function FigureCard({ figures, children, ...props }) {
+  const { width, fontScale } = useWindowDimensions();
+  const isSingleRow = width / fontScale >= SINGLE_ROW_BREAKPOINT;
+  const figureRow = (
+    <Row wrap={!isSingleRow} align="flex-start">
+      {figures.map(figure => (
+        <LabelValue
+          key={figure.label}
+          large
+          {...figure}
+          style={isSingleRow ? styles.column : styles.figure}
+        />
+      ))}
+    </Row>
+  );
   return (
-    <RecordCard role="group" aria-label={props.title} {...props}>
-      <Row wrap align="flex-start">
-        {figures.map(figure => (
-          <LabelValue key={figure.label} large {...figure} style={styles.figure} />
-        ))}
-      </Row>
+    <RecordCard
+      role="group"
+      aria-label={props.title}
+      trailing={isSingleRow && figureRow}
+      {...props}
+    >
+      {!isSingleRow && figureRow}
       {children}
     </RecordCard>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, flexBasis: 72 },
+  figure: { minWidth: '30%' },
+  column: { minWidth: 76, alignItems: 'flex-end' },
 });

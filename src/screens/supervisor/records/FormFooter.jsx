@@ -7,7 +7,7 @@ import { FormError } from '../../../components/forms/FormError.jsx';
 import { spacing } from '../../../theme/index.js';
 
 /** A long form's submit button, under the reason for a failed save so that it is never out of view. */
-export function FormFooter({ control, ...buttonProps }) {
+export function FormFooter({ control, note, ...buttonProps }) {
   const { errors, isSubmitting } = useFormState({ control });
   return (
     <>
@@ -16,7 +16,7 @@ export function FormFooter({ control, ...buttonProps }) {
           <FormError control={control} />
         </ContentColumn>
       )}
-      <Footer>
+      <Footer note={note}>
         <Button loading={isSubmitting} {...buttonProps} />
       </Footer>
     </>

@@ -15,7 +15,7 @@ export function useCodeLookup(kinds, onEntry) {
     try {
       const { data: entry } = await api.get('/lookup', { params: { code } });
       if (!kinds.includes(entry.kind)) {
-        throw new Error(`That is not the code of any ${kinds.join(' or ')}.`);
+        throw new Error(entry.message ?? `That is not the code of any ${kinds.join(' or ')}.`);
       }
       if (!entry.active) {
         throw new Error(`${entry.name ?? entry.code} is deactivated.`);

@@ -1,0 +1,128 @@
+import { createItem, createSalesOrder } from '../../support/scenarios.js';
+import {
+  chooseOption,
+  expect,
+  expectAccessible,
+  expectText,
+  getCard,
+  getDialog,
+  getLine,
+  openTab,
+  pressButton,
+  scanCode,
+  signInToTab,
+  test,
+} from './fixtures.js';
+
+async function addItem(page, name) {
+  await pressButton(page, 'Add item');
+  await chooseOption(page, name);
+}
+
+async function startSalesOrder(page, warehouse) {
+  await signInToTab(page, warehouse, 'Orders');
+  await pressButton(page, 'New order');
+  await page.getByLabel('Reference').fill('SO-1');
+  await page.getByLabel('Customer').fill('Harbour Cafe');
+}
+
+test('a sales order is created by search, with available stock in view', async ({
+  page,
+  warehouse,
+}) => {
+  await startSalesOrder(page, warehouse);
+
+  await addItem(page, 'Cereal bowl');
+  await page.getByLabel('Quantity of Cereal bowl').fill('12');
+  await expectText(page, '9 available');
+  await expectText(page, '3 short');
+  await expectAccessible(page);
+  await pressButton(page, 'Save order');
+
+  await expect(getLine(page, 'Cereal bowl')).toContainText('Ordered12Available9');
+  await expectAccessible(page);
+});
+
+test('scans add up on one line of a purchase order, by pack size', async ({ page, warehouse }) => {
+  const barcodes = [{ code: '19521234500121', packQty: 12 }];
+  await createItem(warehouse, { name: 'Tea towel', barcode: '9521234500124', barcodes });
+  await signInToTab(page, warehouse, 'Orders');
+  await openTab(page, 'Purchase');
+  await pressButton(page, 'New order');
+  await page.getByLabel('Reference').fill('PO-1');
+  await page.getByLabel('Supplier').fill('Linen Mill');
+
+  await scanCode(page, '19521234500121');
+  await scanCode(page, '9521234500124');
+  await expect(page.getByLabel('Quantity of Tea towel')).toHaveValue('13');
+  await expect(page.getByLabel('Supplier')).toHaveValue('Linen Mill');
+  await pressButton(page, 'Save order');
+
+  await expect(getLine(page, 'Tea towel')).toContainText('Expected13');
+});
+
+test('a scanned location adds no line', async ({ page, warehouse }) => {
+  await startSalesOrder(page, warehouse);
+
+  await scanCode(page, warehouse.bowlShelf.barcode);
+
+  await expectText(page, 'That is not the code of any item.');
+  await expect(page.getByLabel(/^Quantity of/)).toHaveCount(0);
+});
+
+test('an empty form says what each field needs', async ({ page, warehouse }) => {
+  await signInToTab(page, warehouse, 'Orders');
+  await pressButton(page, 'New order');
+
+  await pressButton(page, 'Save order');
+
+  await expect(page.getByRole('alert')).toHaveText([
+    'Enter the order’s reference.',
+    'Enter the customer’s name.',
+    'Add at least one item.',
+  ]);
+});
+
+test('a refused save shows the fault and keeps what was typed', async ({ page, warehouse }) => {
+  await createSalesOrder(warehouse, [[warehouse.mug, 1]], { ref: 'SO-1' });
+  await startSalesOrder(page, warehouse);
+  await addItem(page, 'Cereal bowl');
+
+  await pressButton(page, 'Save order');
+
+  await expectText(page, 'There is already a sales order SO-1.');
+  await expect(page.getByLabel('Customer')).toHaveValue('Harbour Cafe');
+  await expect(page.getByLabel('Quantity of Cereal bowl')).toHaveValue('1');
+});
+
+test('leaving a changed form asks first', async ({ page, warehouse }) => {
+  await startSalesOrder(page, warehouse);
+
+  await pressButton(page, 'Back');
+
+  await expect(getDialog(page)).toContainText('Discard');
+});
+
+test('an open order is edited', async ({ page, warehouse }) => {
+  const { supervisor, bowl, mug } = warehouse;
+  const order = await createSalesOrder(
+    warehouse,
+    [
+      [bowl, 1],
+      [mug, 2],
+    ],
+    { ref: 'SO-1' },
+  );
+  await signInToTab(page, warehouse, 'Orders');
+
+  await getCard(page, 'SO-1').click();
+  await pressButton(page, 'Edit order');
+  await pressButton(page, 'Remove Cereal bowl');
+  await expect(page.getByLabel('Quantity of Stoneware mug')).toHaveValue('2');
+  await page.getByLabel('Quantity of Stoneware mug').fill('5');
+  await pressButton(page, 'Save order');
+
+  await expect(getLine(page, 'Stoneware mug')).toContainText('Ordered5');
+  const { lines } = await supervisor.get(`/sales-orders/${order.id}`);
+  expect(lines).toMatchObject([{ itemId: mug.id, qtyOrdered: 5 }]);
+});
