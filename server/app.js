@@ -25,8 +25,8 @@ export function createApp({ db, mailer, settings, logger, routes, webApp }) {
   app.disable('etag');
   app.disable('x-powered-by');
   app.use(createRequestLogger(logger));
-  // The API router and the web app each set their own Content Security Policy.
-  app.use(helmet({ contentSecurityPolicy: false }));
+  // The API router and the web app each add the headers that their content needs.
+  app.use(helmet.strictTransportSecurity(), helmet.xContentTypeOptions());
   app.use(createApiRouter(routes, db, services));
   app.use(webApp);
   app.use(rejectUnknownRoute);

@@ -1,3 +1,4 @@
+import { hash } from 'node:crypto';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 import compression from 'compression';
@@ -11,17 +12,14 @@ const APP_POLICY = {
   // The barcode decoder is WebAssembly. This source does not allow eval().
   scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
   workerSrc: ["'self'"],
-  // react-native-web creates its style sheet at run time.
-  styleSrc: ["'self'", "'unsafe-inline'"],
+  // react-native-web adds an empty <style> element and fills it through the CSSOM.
+  styleSrc: ["'self'", `'sha256-${hash('sha256', '', 'base64')}'`],
   connectSrc: ["'self'"],
-  imgSrc: ["'self'", 'data:', 'blob:'],
-  mediaSrc: ["'self'", 'data:'],
+  imgSrc: ["'self'"],
+  mediaSrc: ["'self'"],
   fontSrc: ["'self'"],
   manifestSrc: ["'self'"],
-  // Labels and manifests are fetched with the bearer token and shown from blob URLs.
-  frameSrc: ['blob:'],
-  objectSrc: ['blob:'],
-  frameAncestors: ["'self'"],
+  frameAncestors: ["'none'"],
   baseUri: ["'none'"],
   formAction: ["'none'"],
 };
@@ -40,7 +38,10 @@ export function createWebApp(webRoot = BUILD_DIRECTORY) {
   router.get('/', (_request, response) => response.redirect('/app/'));
   router.use(
     '/app',
-    helmet.contentSecurityPolicy({ useDefaults: false, directives: APP_POLICY }),
+    helmet({
+      contentSecurityPolicy: { useDefaults: false, directives: APP_POLICY },
+      xFrameOptions: { action: 'deny' },
+    }),
     compression(),
   );
   // Vite puts a content hash in the name of every file in assets/.

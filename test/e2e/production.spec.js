@@ -22,6 +22,7 @@ test('the Content Security Policy allows only same-origin scripts and connection
 
   const directives = response.headers()['content-security-policy'].split(';');
 
+  expect(directives.join()).not.toContain('unsafe-inline');
   expect(directives).toEqual(
     expect.arrayContaining([
       "default-src 'none'",
