@@ -3,16 +3,27 @@ import { Icon } from './Icon.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 
-export function Chip({ label, icon, trailingIcon, active = false, ...props }) {
+export function Chip({ label, icon, trailingIcon, active = false, large = false, ...props }) {
   const styles = useStyles();
   const color = active ? 'onPrimary' : 'text';
   return (
     <Touchable
       {...props}
-      style={[styles.chip, active && styles.active, props.disabled && styles.disabled]}
+      style={[
+        styles.chip,
+        large && styles.large,
+        active && styles.active,
+        props.disabled && styles.disabled,
+      ]}
     >
       {icon && <Icon icon={icon} size={18} color={color} />}
-      <Text variant="label" color={color} style={styles.label}>
+      <Text
+        variant={large ? 'body' : 'label'}
+        weight="semibold"
+        align="center"
+        color={color}
+        style={styles.label}
+      >
         {label}
       </Text>
       {trailingIcon && <Icon icon={trailingIcon} size={16} color={color} />}
@@ -36,6 +47,7 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.pill,
     backgroundColor: colors.card,
   },
+  large: { minHeight: sizes.flowTouch, flexGrow: 1, flexBasis: '45%' },
   active: { borderColor: colors.primary, backgroundColor: colors.primary },
   disabled: { opacity: 0.4 },
   label: { flexShrink: 1 },

@@ -2,6 +2,7 @@ import { Chip } from './Chip.jsx';
 import { Field } from './Field.jsx';
 import { Row } from './Row.jsx';
 
+/** Radio buttons drawn as chips. `large` makes a two-column grid of targets for gloved hands. */
 export function ChipGroup({
   label,
   options,
@@ -9,6 +10,7 @@ export function ChipGroup({
   onChange,
   error,
   hint,
+  large,
   style,
   'aria-label': ariaLabel = label,
 }) {
@@ -23,6 +25,7 @@ export function ChipGroup({
             active={option.value === value}
             label={option.label}
             icon={option.icon}
+            large={large}
             disabled={option.disabled}
             onPress={() => onChange(option.value)}
           />

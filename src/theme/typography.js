@@ -1,3 +1,8 @@
+import { Platform } from 'react-native';
+
+// Only a browser takes a fallback, which it shows while a weight is loading.
+const FONT_FAMILY = Platform.OS === 'web' ? 'Inter, system-ui, sans-serif' : 'Inter';
+
 export const fontWeights = {
   regular: '400',
   medium: '500',
@@ -7,7 +12,7 @@ export const fontWeights = {
 };
 
 export function getFont(weight) {
-  return { fontFamily: 'Inter', fontWeight: fontWeights[weight] };
+  return { fontFamily: FONT_FAMILY, fontWeight: fontWeights[weight] };
 }
 
 function defineVariant(fontSize, lineHeight, weight, color = 'text') {
