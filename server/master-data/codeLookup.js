@@ -7,17 +7,16 @@ import { createConflictError } from '../http/errors.js';
 
 /**
  * The condition that one of `textColumns` contains `text`, or that `text`, read as a scan, belongs
- * to the record in one of `idColumns`. Undefined if `text` is empty.
+ * to the record in `idColumn`. Undefined if `text` is empty.
  */
-export async function matchTextOrScan(db, actor, text, { textColumns, idColumns }) {
+export async function matchTextOrScan(db, actor, text, { textColumns, idColumn }) {
   if (!text) {
     return undefined;
   }
   const keys = getScanKeys(text);
   const entries = await findCodeEntries(db, actor.warehouseId, keys);
   const owner = keys.map(key => entries.get(key)).find(Boolean);
-  const ownerConditions = owner ? idColumns.map(column => eq(column, owner.id)) : [];
-  return or(matchSearch(text, textColumns), ...ownerConditions);
+  return or(matchSearch(text, textColumns), owner && eq(idColumn, owner.id));
 }
 
 /**

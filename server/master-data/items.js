@@ -38,7 +38,7 @@ function changesQuantityMeaning(oldUnit, newUnit) {
 export async function listItems(db, actor, query) {
   const searchCondition = await matchTextOrScan(db, actor, query.q, {
     textColumns: [items.sku, items.name],
-    idColumns: [items.id],
+    idColumn: items.id,
   });
   const { data, next } = await fetchPage(query, [[items.sku, 'asc']], page =>
     db

@@ -53,7 +53,7 @@ async function insertLocations(db, actor, labels, { zone, pickSeq }) {
 export async function listLocations(db, actor, query) {
   const searchCondition = await matchTextOrScan(db, actor, query.q, {
     textColumns: [locations.code],
-    idColumns: [locations.id],
+    idColumn: locations.id,
   });
   const { data, next } = await fetchPage(query, [[locations.code, 'asc']], page =>
     db

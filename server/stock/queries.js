@@ -1,6 +1,6 @@
 import { ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
 import { and, eq, exists, gt, inArray, isNull, or, sql } from 'drizzle-orm';
-import { selectMemberName } from '../db/relatedRows.js';
+import { listIds, selectMemberName } from '../db/relatedRows.js';
 import {
   counts,
   freezes,
@@ -16,6 +16,8 @@ import { matchTextOrScan } from '../master-data/codeLookup.js';
 import { matchFilter } from '../master-data/records.js';
 import { selectAvailableQuantity, selectIsFrozen } from './expressions.js';
 
+const MAX_SEARCH_IDS = 200;
+
 const ITEM_AND_LOCATION_FIELDS = {
   itemId: items.id,
   sku: items.sku,
@@ -25,11 +27,28 @@ const ITEM_AND_LOCATION_FIELDS = {
   locationCode: locations.code,
 };
 
-function matchItemOrLocation(db, actor, text) {
-  return matchTextOrScan(db, actor, text, {
-    textColumns: [items.sku, items.name, locations.code],
-    idColumns: [items.id, locations.id],
-  });
+/**
+ * No index serves an OR across joined tables, so a narrow search is turned into ids first. A broad
+ * one stays a condition on the joined table, since it fills a page within a few rows.
+ */
+async function matchItemOrLocation(db, actor, { itemId, locationId }, text) {
+  async function matchOwner(idColumn, table, textColumns) {
+    const condition = await matchTextOrScan(db, actor, text, { textColumns, idColumn: table.id });
+    const owners = await db
+      .select({ id: table.id })
+      .from(table)
+      .where(and(eq(table.warehouseId, actor.warehouseId), condition))
+      .limit(MAX_SEARCH_IDS);
+    return owners.length < MAX_SEARCH_IDS ? inArray(idColumn, listIds(owners)) : condition;
+  }
+
+  if (!text) {
+    return undefined;
+  }
+  return or(
+    await matchOwner(itemId, items, [items.sku, items.name]),
+    await matchOwner(locationId, locations, [locations.code]),
+  );
 }
 
 /** The whole warehouse is paged by id, the only order that one index can serve. */
@@ -41,7 +60,7 @@ function getStockSortKeys({ itemId, locationId }) {
 }
 
 export async function listStock(db, actor, query) {
-  const searchCondition = await matchItemOrLocation(db, actor, query.q);
+  const searchCondition = await matchItemOrLocation(db, actor, stock, query.q);
   return fetchPage(query, getStockSortKeys(query), page =>
     db
       .select({
@@ -72,7 +91,7 @@ export async function listStock(db, actor, query) {
 }
 
 export async function listMovements(db, actor, query) {
-  const searchCondition = await matchItemOrLocation(db, actor, query.q);
+  const searchCondition = await matchItemOrLocation(db, actor, movements, query.q);
   return fetchPage(query, [[movements.id, 'desc']], page =>
     db
       .select({
