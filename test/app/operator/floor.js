@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { formatTaskTitle } from '../../../src/screens/operator/taskText.js';
 import { createStandIn } from '../../stand-in/standIn.js';
 import { pressButton, pressControl } from '../support/interactions.js';
@@ -68,7 +68,7 @@ export function getButton(name) {
 /** Keys `value` on the open keypad and submits it. */
 export async function keyNumber(value) {
   for (const character of String(value)) {
-    await pressButton(character === '.' ? 'Decimal point' : character);
+    fireEvent.press(screen.getByLabelText(character === '.' ? 'Decimal point' : character));
   }
   await pressButton(/^(Save|Add)$/);
 }

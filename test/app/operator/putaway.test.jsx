@@ -61,6 +61,6 @@ test('Missing writes off only what the lowered quantity leaves out', async () =>
   await pressButton('Missing');
   expect(screen.getByText('Short by 1 × Blue mug')).toBeOnTheScreen();
   await submitReason('Not in staging', 'Report short');
-  expect(getButton('Quantity 7 of 7 each, open keypad')).toBeOnTheScreen();
+  expect(getButton('Quantity 7 of 7, open keypad')).toBeOnTheScreen();
   await floor.expectDiscrepancies([{ type: 'short', qty: 1 }]);
 });

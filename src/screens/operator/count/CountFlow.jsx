@@ -43,7 +43,7 @@ function renderButtons(flow) {
   const isShelfCounted = step === 'items' && !locationLines.some(isOpenLine);
   const openCount = progress.total - progress.done;
   // Half a footer has no room for the whole sentence.
-  const blocker = canMoveOn && openCount > 0 ? `${openCount} left` : finishBlocker;
+  const blocker = canMoveOn && openCount > 0 ? `${openCount}\u00a0left` : finishBlocker;
   return (
     <>
       {canMoveOn && (

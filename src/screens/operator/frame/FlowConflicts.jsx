@@ -6,12 +6,15 @@ import { useVerdictFeedback } from '../../../components/scanning/useVerdictFeedb
 import { ConflictNotice } from '../../../components/sync/ConflictNotice.jsx';
 import { useTaskDraft } from './useTaskDraft.js';
 
-function UnreadConflicts({ conflicts, onRead }) {
+function UnreadConflicts({ conflicts, onShow, onRead }) {
   const playFeedback = useVerdictFeedback();
   // A conflict arrives between scans, when the operator is not looking at the phone.
-  const playAlert = useEffectEvent(() => playFeedback({ result: 'wrong' }));
+  const alertOperator = useEffectEvent(() => {
+    playFeedback({ result: 'wrong' });
+    onShow();
+  });
   useEffect(() => {
-    playAlert();
+    alertOperator();
   }, []);
   return (
     <>
@@ -24,7 +27,7 @@ function UnreadConflicts({ conflicts, onRead }) {
 }
 
 /** Open conflicts. Once read they collapse to one button, to leave room for the other lines. */
-export const FlowConflicts = memo(function FlowConflicts({ taskId, conflicts }) {
+export const FlowConflicts = memo(function FlowConflicts({ taskId, conflicts, onShow }) {
   const [readSignature, setReadSignature] = useTaskDraft(taskId, 'readConflicts', null);
   const openConflicts = conflicts.filter(conflict => !conflict.resolved);
   if (openConflicts.length === 0) {
@@ -40,6 +43,10 @@ export const FlowConflicts = memo(function FlowConflicts({ taskId, conflicts }) 
       onPress={() => setReadSignature(null)}
     />
   ) : (
-    <UnreadConflicts conflicts={openConflicts} onRead={() => setReadSignature(signature)} />
+    <UnreadConflicts
+      conflicts={openConflicts}
+      onShow={onShow}
+      onRead={() => setReadSignature(signature)}
+    />
   );
 });

@@ -10,7 +10,7 @@ import { formatTaskTitle } from '../taskText.js';
 import { FlowConflicts } from './FlowConflicts.jsx';
 import { FlowSheets } from './FlowSheets.jsx';
 import { useIsCompact } from './useIsCompact.js';
-import { useVerdictScroll } from './useVerdictScroll.js';
+import { useStepScroll } from './useStepScroll.js';
 
 /**
  * The frame of all six flows: `steps` and `instruction`, then the viewfinder with the verdict,
@@ -31,7 +31,7 @@ export function FlowFrame({
 }) {
   const { task, verdict, sheet, openSheet, closeSheet } = flow;
   const isCompact = useIsCompact();
-  const { scrollProps, onStepLayout } = useVerdictScroll(verdict);
+  const { scrollProps, onStepLayout, scrollToTop } = useStepScroll(flow.prompt.step, verdict);
   const [isManualEntry, setIsManualEntry] = useState(false);
   const isHidden = viewfinder === 'hidden';
   const gapStyle = isCompact ? styles.compactGap : styles.gap;
@@ -75,14 +75,14 @@ export function FlowFrame({
         contentContainerStyle={[styles.content, isCompact && styles.compactContent, gapStyle]}
       >
         <View onLayout={onStepLayout} style={[gapStyle, growStyle]}>
-          <FlowConflicts taskId={task.id} conflicts={task.conflicts} />
+          <FlowConflicts taskId={task.id} conflicts={task.conflicts} onShow={scrollToTop} />
           {steps}
           {instruction}
           <View
             style={[
               gapStyle,
               growStyle,
-              !isHidden && (isCompact ? styles.compactScanArea : styles.scanArea),
+              viewfinder === 'fixed' && (isCompact ? styles.compactScanArea : styles.scanArea),
             ]}
           >
             <ScanInput

@@ -54,7 +54,7 @@ export function InstructionCard({ icon, label, code, subject, detail, blocker, c
         <Text
           variant={variant}
           color={blocker ? 'muted' : 'heading'}
-          numberOfLines={3}
+          numberOfLines={4}
           maxFontSizeMultiplier={code ? 1 : 1.5}
           style={font}
         >

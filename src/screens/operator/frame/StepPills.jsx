@@ -11,14 +11,14 @@ import { useIsCompact } from './useIsCompact.js';
 const TEXT_COLORS = { done: 'good', current: 'onPrimary', upcoming: 'muted' };
 const STATE_LABELS = { done: 'done', current: 'current step', upcoming: 'to come' };
 
-const StepPill = memo(function StepPill({ label, state }) {
+const StepPill = memo(function StepPill({ label, state, canShrink }) {
   const styles = useStyles();
   return (
     <View
       accessible
       role="listitem"
       aria-label={`${label}, ${STATE_LABELS[state]}`}
-      style={[styles.pill, styles[state]]}
+      style={[styles.pill, styles[state], canShrink && styles.shrink]}
     >
       {state === 'done' && <Icon icon={Check} size={16} color="good" />}
       <Text
@@ -26,7 +26,7 @@ const StepPill = memo(function StepPill({ label, state }) {
         color={TEXT_COLORS[state]}
         numberOfLines={1}
         maxFontSizeMultiplier={1.2}
-        style={styles.label}
+        style={styles.shrink}
       >
         {label}
       </Text>
@@ -38,10 +38,10 @@ function getStepState(index, currentIndex) {
   if (index === currentIndex) {
     return 'current';
   }
-  return currentIndex === -1 || index < currentIndex ? 'done' : 'upcoming';
+  return index < currentIndex ? 'done' : 'upcoming';
 }
 
-/** `labels` maps each step to its text, in order. A `current` outside it shows all as done. */
+/** `labels` maps each step to its text, in order. Only the first, often a code, can shrink. */
 export function StepPills({ labels, current, onShowLines }) {
   const styles = useStyles();
   const isCompact = useIsCompact();
@@ -53,6 +53,7 @@ export function StepPills({ labels, current, onShowLines }) {
           <StepPill
             key={step}
             label={labels[step]}
+            canShrink={index === 0}
             state={getStepState(index, steps.indexOf(current))}
           />
         ))}
@@ -75,7 +76,6 @@ const useStyles = createStyles(colors => ({
   pills: { flex: 1, flexDirection: 'row', gap: 6 },
   pill: {
     flexGrow: 1,
-    flexShrink: 1,
     minWidth: '22%',
     minHeight: 32,
     flexDirection: 'row',
@@ -86,8 +86,8 @@ const useStyles = createStyles(colors => ({
     borderRadius: radius.pill,
   },
   done: { backgroundColor: colors.goodTint },
-  current: { flexShrink: 0, backgroundColor: colors.primary },
-  upcoming: { flexShrink: 0, backgroundColor: colors.neutralTint },
-  label: { flexShrink: 1 },
+  current: { backgroundColor: colors.primary },
+  upcoming: { backgroundColor: colors.neutralTint },
+  shrink: { flexShrink: 1 },
   linesButton: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
 }));

@@ -21,9 +21,12 @@ export function ActiveLineCard({ flow, question, targetLabel }) {
           <Text variant={question ? 'headline' : 'title'} numberOfLines={2}>
             {item.name}
           </Text>
-          <Text variant="secondary">
-            {target ? `${item.sku} · ${targetLabel} ${target}` : item.sku}
-          </Text>
+          <Row gap="xs">
+            <Text variant="secondary" numberOfLines={1} style={styles.sku}>
+              {item.sku}
+            </Text>
+            {target && <Text variant="secondary">{`· ${targetLabel} ${target}`}</Text>}
+          </Row>
         </View>
         {target && <Badge {...getProgressBadge(line)} />}
       </Row>
@@ -54,6 +57,7 @@ export function ActiveLineCard({ flow, question, targetLabel }) {
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: spacing.md },
   names: { flex: 1 },
+  sku: { flexShrink: 1 },
   stepper: { flexGrow: 20, flexBasis: 168 },
   allButton: { flexGrow: 1, paddingHorizontal: spacing.md, borderRadius: radius.card },
 });

@@ -61,7 +61,7 @@ const LineCard = memo(function LineCard({
     >
       <Row>
         <View style={styles.names}>
-          <Text variant="strong" numberOfLines={2}>
+          <Text variant="strong" numberOfLines={4}>
             {item.name}
           </Text>
           <Text variant="secondary" numberOfLines={2}>

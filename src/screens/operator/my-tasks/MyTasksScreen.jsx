@@ -33,7 +33,7 @@ const EMPTY_STATES = {
   toDo: {
     drawing: 'tasks',
     title: 'No tasks assigned.',
-    message: 'New work appears here as soon as your supervisor assigns it.',
+    message: 'New work appears here by itself.',
   },
   dueSoon: {
     drawing: 'done',
