@@ -1,6 +1,7 @@
 // Resolves a scanned code to the thing that it names, and to the quantity that it adds.
-import { getCodeKey, getScanKeys } from '../barcodes/codeKeys.js';
-import { isReusableToteKey, listItemCodes, listLocationCodes } from '../codeEntries.js';
+import { getCodeKey } from '../barcodes/codeKeys.js';
+import { resolveCode } from '../barcodes/resolveCode.js';
+import { listItemCodes, listLocationCodes } from '../codeEntries.js';
 import { formatQuantity, isMeasuredUnit, multiplyQuantities } from '../quantities.js';
 
 // `items`, `locations` and `details` keep their identity across steps, so each is indexed once.
@@ -40,15 +41,7 @@ function findTaskCode(task, key) {
 
 /** Returns the code entry of `rawScan` from the task's own codes or else `findCode`. */
 export function resolveScan(task, rawScan, findCode) {
-  const keys = getScanKeys(rawScan);
-  for (const key of keys) {
-    const entry = findTaskCode(task, key) ?? findCode?.(key);
-    if (entry) {
-      return entry;
-    }
-  }
-  const emptyToteKey = keys.find(isReusableToteKey);
-  return emptyToteKey && { kind: 'tote', id: null, code: emptyToteKey, orderRef: null };
+  return resolveCode(rawScan, key => findTaskCode(task, key) ?? findCode?.(key));
 }
 
 export function getScanQuantity(action, itemEntry) {

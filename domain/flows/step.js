@@ -113,6 +113,9 @@ function applyShort(task, action) {
 }
 
 function applySkip(task, action) {
+  if (action.lineId && !findLine(task, action.lineId)) {
+    return refuseAction(task, REFUSALS.unknownLine);
+  }
   return FLOWS[task.type].applySkip?.(task, action) ?? refuseAction(task, REFUSALS.unsupported);
 }
 
