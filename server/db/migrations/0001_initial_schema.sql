@@ -436,6 +436,7 @@ CREATE INDEX "freezes_active_warehouse" ON "freezes" USING btree ("warehouse_id"
 CREATE INDEX "discrepancies_newest" ON "discrepancies" USING btree ("warehouse_id","resolved","created_at","id");--> statement-breakpoint
 CREATE INDEX "discrepancies_all" ON "discrepancies" USING btree ("warehouse_id","created_at","id");--> statement-breakpoint
 CREATE INDEX "discrepancies_type" ON "discrepancies" USING btree ("warehouse_id","type","created_at","id");--> statement-breakpoint
+CREATE INDEX "discrepancies_item" ON "discrepancies" USING btree ("item_id");--> statement-breakpoint
 CREATE INDEX "discrepancies_task" ON "discrepancies" USING btree ("task_id","type");--> statement-breakpoint
 CREATE INDEX "discrepancies_open_item" ON "discrepancies" USING btree ("item_id","location_id") WHERE not "discrepancies"."resolved";--> statement-breakpoint
 CREATE INDEX "couriers_name" ON "couriers" USING btree ("warehouse_id","name");--> statement-breakpoint
@@ -461,6 +462,7 @@ CREATE INDEX "memberships_user" ON "memberships" USING btree ("user_id","created
 CREATE INDEX "handovers_newest" ON "handovers" USING btree ("warehouse_id","handed_over_at","id");--> statement-breakpoint
 CREATE INDEX "handovers_search" ON "handovers" USING gin ("receiver_name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "shipments_newest" ON "shipments" USING btree ("warehouse_id","created_at","id");--> statement-breakpoint
+CREATE INDEX "shipments_status" ON "shipments" USING btree ("warehouse_id","status","created_at","id");--> statement-breakpoint
 CREATE INDEX "shipments_handover" ON "shipments" USING btree ("handover_id");--> statement-breakpoint
 CREATE INDEX "movements_warehouse" ON "movements" USING btree ("warehouse_id","id");--> statement-breakpoint
 CREATE INDEX "movements_item" ON "movements" USING btree ("item_id","id");--> statement-breakpoint
@@ -470,6 +472,7 @@ CREATE INDEX "stock_location" ON "stock" USING btree ("location_id");--> stateme
 CREATE INDEX "stock_warehouse" ON "stock" USING btree ("warehouse_id","id");--> statement-breakpoint
 CREATE INDEX "scan_events_time" ON "scan_events" USING btree ("warehouse_id","at");--> statement-breakpoint
 CREATE INDEX "tasks_listing" ON "tasks" USING btree ("warehouse_id",coalesce("finished_at", 'infinity') desc);--> statement-breakpoint
+CREATE INDEX "tasks_type_listing" ON "tasks" USING btree ("warehouse_id","type",coalesce("finished_at", 'infinity') desc);--> statement-breakpoint
 CREATE INDEX "tasks_source" ON "tasks" USING btree ("source_id");--> statement-breakpoint
 CREATE INDEX "tasks_status" ON "tasks" USING btree ("warehouse_id","status","priority","created_at","id");--> statement-breakpoint
 CREATE INDEX "tasks_assignee" ON "tasks" USING btree ("assignee_id","status","finished_at");--> statement-breakpoint

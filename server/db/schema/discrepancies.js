@@ -37,6 +37,7 @@ export const discrepancies = pgTable(
     index('discrepancies_newest').on(table.warehouseId, table.resolved, table.createdAt, table.id),
     index('discrepancies_all').on(table.warehouseId, table.createdAt, table.id),
     index('discrepancies_type').on(table.warehouseId, table.type, table.createdAt, table.id),
+    index('discrepancies_item').on(table.itemId),
     index('discrepancies_task').on(table.taskId, table.type),
     index('discrepancies_open_item')
       .on(table.itemId, table.locationId)

@@ -49,6 +49,7 @@ export const shipments = pgTable(
   },
   table => [
     index('shipments_newest').on(table.warehouseId, table.createdAt, table.id),
+    index('shipments_status').on(table.warehouseId, table.status, table.createdAt, table.id),
     index('shipments_handover').on(table.handoverId),
   ],
 );

@@ -71,6 +71,11 @@ export const tasks = pgTable(
       table.warehouseId,
       sql`coalesce(${table.finishedAt}, 'infinity') desc`,
     ),
+    index('tasks_type_listing').on(
+      table.warehouseId,
+      table.type,
+      sql`coalesce(${table.finishedAt}, 'infinity') desc`,
+    ),
     index('tasks_source').on(table.sourceId),
     index('tasks_status').on(
       table.warehouseId,
