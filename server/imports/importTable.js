@@ -3,7 +3,7 @@
  * - `checkRecords(batch)`: validates rows and reports to `faults`;
  * - `listChanges()`: what the file amounts to, each `{action: 'create'|'update'|'none', rowNumber}`;
  * - `describeChange(change)`: `{title, details, replaced?}` for the preview;
- * - `saveChanges(batch)`, and optionally `finishImport(changes)`.
+ * - `saveChanges(batch)`, the `tables` that it writes, and optionally `finishImport(changes)`.
  */
 import { IMPORT_KINDS } from '@shelfhand/domain/imports.js';
 import { formatCount } from '@shelfhand/domain/messages.js';
@@ -17,6 +17,7 @@ import { createLocationImporter } from './importers/locations.js';
 import { createOrderImporter } from './importers/orders.js';
 import { createStockImporter } from './importers/stock.js';
 import { parseRecords } from './reading/records.js';
+import { preferIndexLookups, withFreshStatistics } from './statistics.js';
 
 const PREVIEW_COUNT_PER_ACTION = 10;
 
@@ -58,6 +59,7 @@ export async function importTable(db, actor, table, { kind, dryRun, decimalMark,
     // Two uploads of one file must not both find their rows to be new.
     await lockName(db, `import:${actor.warehouseId}`);
   }
+  await preferIndexLookups(db);
   const faults = createFaultList(table.columns);
   const importer = await IMPORTER_FACTORIES[kind]({ db, actor, faults });
   await runStage(
@@ -72,7 +74,8 @@ export async function importTable(db, actor, table, { kind, dryRun, decimalMark,
   const summary = summariseChanges(importer, changes);
   const writes = changes.filter(change => change.action !== 'none');
   if (!dryRun && writes.length > 0) {
-    await runStage('saving', writes, importer.saveChanges, onProgress);
+    const saveBatch = withFreshStatistics(db, importer.tables, writes.length, importer.saveChanges);
+    await runStage('saving', writes, saveBatch, onProgress);
     const subject = formatCount(writes.length, IMPORT_KINDS[kind].noun);
     await recordAudit(db, actor, {
       action: 'import.completed',

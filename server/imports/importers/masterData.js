@@ -6,7 +6,7 @@ import { describeCodeOwner } from '@shelfhand/domain/codeEntries.js';
 import { and, gt } from 'drizzle-orm';
 import { findCodeEntries, saveCodes } from '../../codes/registry.js';
 import { lockWarehouse } from '../../db/locks.js';
-import { stock } from '../../db/schema/index.js';
+import { codes, stock } from '../../db/schema/index.js';
 import { matchAny } from '../../db/statements.js';
 import { createConflictError, HttpError } from '../../http/errors.js';
 import { publishChange } from '../../live/publish.js';
@@ -137,6 +137,7 @@ async function finishImport({ db, actor, definition, changes }) {
 export function createMasterDataImporter(importContext, definition) {
   const context = { ...importContext, definition, changes: [], rowNumbersByKey: new Map() };
   return {
+    tables: [definition.table, codes],
     checkRecords: records => checkRecords(context, records),
     listChanges: () => context.changes,
     describeChange: change => describeChange(context, change),

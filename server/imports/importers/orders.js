@@ -154,6 +154,7 @@ export function createOrderImporter(importContext, orderKind, partyField) {
   };
   const context = { ...importContext, kind, ordersByRef: new Map() };
   return {
+    tables: [kind.table, kind.lineTable],
     checkRecords: records => checkRecords(context, records),
     listChanges: () => listChanges(context),
     describeChange,

@@ -166,6 +166,7 @@ export async function createStockImporter(importContext) {
   });
 
   return {
+    tables: [stock, movements],
     checkRecords: records => checkRecords(context, records),
     listChanges: () => [...context.changesByPair.values()],
     describeChange: ({ item, location, qty }) => ({
