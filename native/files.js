@@ -25,7 +25,8 @@ async function pickSpreadsheet() {
     return null;
   }
   const [{ name, size, uri }] = documents;
-  const readBlob = async () => (await axios.get(uri, { responseType: 'blob' })).data;
+  // axios refuses Android's content:// scheme; fetch reads it into a Blob held in native memory.
+  const readBlob = async () => (await fetch(uri)).blob();
   return { name, size, readBlob };
 }
 
