@@ -5,7 +5,10 @@ import { recordAudit } from '../audit/record.js';
 import { EXPORT_DEFINITIONS } from './definitions.js';
 import { streamQuery } from './streamQuery.js';
 
-const dateSchema = z.iso.date('Must be a date such as 2027-01-31.').optional();
+const dateSchema = z.iso
+  .date('Must be a date such as 2027-01-31.')
+  .refine(text => text >= '1900', 'The year is out of range.')
+  .optional();
 
 const periodSchema = z.object({
   from: dateSchema.describe("The first day, in the warehouse's time zone."),

@@ -57,7 +57,7 @@ function OpenSheet({ request: { kind, ...subject }, onClose }) {
   );
 
   return (
-    <Sheet visible title={title} onClose={onClose} footer={footer}>
+    <Sheet visible opensSystemDialog title={title} onClose={onClose} footer={footer}>
       {status.error && <Notice tone="bad">{status.error.message}</Notice>}
       <PaperPicker
         kind={kind}
