@@ -23,7 +23,7 @@ function chooseCountAction({ random }, task, prompt) {
   if (!line) {
     return { type: 'skip' };
   }
-  const qty = random.nextInteger(0, 12);
+  const qty = random.getInteger(0, 12);
   return qty === 0
     ? { type: 'quantity', lineId: line.id, qty }
     : createScan(task.items[line.itemId].barcode, { qty });
@@ -48,18 +48,18 @@ function chooseExpectedAction(context, task, prompt) {
   }
   const qtyRemaining = getRemainingQuantity(line);
   return createScan(task.items[line.itemId].barcode, {
-    qty: context.random.chooseOne([1, qtyRemaining, qtyRemaining]),
+    qty: context.random.pickOne([1, qtyRemaining, qtyRemaining]),
   });
 }
 
 function chooseOtherAction(context, task, prompt) {
   const { random, items, shelves } = context;
   const lineId = prompt.line?.id ?? task.lines[0]?.id ?? task.id;
-  return random.chooseOne([
-    createScan(random.chooseOne(items).barcode),
-    createScan(random.chooseOne(shelves).barcode, { overrideReason: 'Location full' }),
-    createScan(`TOTE-${random.nextInteger(1, 2)}`),
-    { type: 'quantity', lineId, qty: random.nextInteger(0, 4) },
+  return random.pickOne([
+    createScan(random.pickOne(items).barcode),
+    createScan(random.pickOne(shelves).barcode, { overrideReason: 'Location full' }),
+    createScan(`TOTE-${random.getInteger(1, 2)}`),
+    { type: 'quantity', lineId, qty: random.getInteger(0, 4) },
     { type: 'short', lineId, reason: 'Damaged' },
     { type: 'skip', lineId },
     { type: 'undo', targetUuid: prompt.undoUuid ?? task.id },
@@ -73,6 +73,6 @@ export function chooseOperatorAction(context, task) {
     return { type: 'start' };
   }
   const chooseAction =
-    context.random.nextInteger(1, 4) === 1 ? chooseOtherAction : chooseExpectedAction;
+    context.random.getInteger(1, 4) === 1 ? chooseOtherAction : chooseExpectedAction;
   return chooseAction(context, task, getPrompt(task));
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import { createRandom } from '../../sync/simulation/random.js';
 import { createItem, createLocation, stockShelf } from '../../support/scenarios.js';
 import { listStockViolations } from '../../support/stockEquations.js';
 import { setUpWarehouse } from '../rules/support.js';
@@ -12,12 +12,6 @@ const TEST_TIMEOUT_MS = 180_000;
 const MAX_ACTIONS_PER_ROUND = 6;
 
 const warehouse = setUpWarehouse();
-
-function createRandom(seed) {
-  const [integers] = fc.sample(fc.infiniteStream(fc.nat()), { seed, numRuns: 1, unbiased: true });
-  const nextInteger = (min, max) => min + (integers.next().value % (max - min + 1));
-  return { nextInteger, chooseOne: options => options[nextInteger(0, options.length - 1)] };
-}
 
 async function createContext(seed) {
   const items = [warehouse.mug, warehouse.towel, await createItem(warehouse, { unit: 'kg' })];
@@ -45,15 +39,15 @@ async function sendAndCheck(person, path, fields) {
 }
 
 async function runSupervisorRound(context) {
-  const request = await context.random.chooseOne(SUPERVISOR_REQUEST_BUILDERS)(context);
+  const request = await context.random.pickOne(SUPERVISOR_REQUEST_BUILDERS)(context);
   if (request) {
     await sendAndCheck(warehouse.supervisor, ...request);
   }
 }
 
 async function runOperatorRound(context) {
-  const operator = context.random.chooseOne(context.operators);
-  let task = context.random.chooseOne((await operator.get('/work')).tasks);
+  const operator = context.random.pickOne(context.operators);
+  let task = context.random.pickOne((await operator.get('/work')).tasks);
   for (let count = 0; task && task.status !== 'done' && count < MAX_ACTIONS_PER_ROUND; count += 1) {
     const { type, ...fields } = chooseOperatorAction(context, task);
     const path = type === 'scan' ? '/scans' : `/tasks/${task.id}/${type}`;
@@ -67,7 +61,7 @@ test.each(Array.from({ length: SEED_COUNT }, (_, index) => index + 1))(
   async seed => {
     const context = await createContext(seed);
     for (let round = 0; round < ROUND_COUNT; round += 1) {
-      await context.random.chooseOne([runSupervisorRound, runOperatorRound])(context);
+      await context.random.pickOne([runSupervisorRound, runOperatorRound])(context);
     }
     const { data: doneTasks } = await warehouse.supervisor.get('/tasks?status=done&limit=200');
     expect(new Set(doneTasks.map(task => task.type)).size).toBe(6);

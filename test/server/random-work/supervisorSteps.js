@@ -2,17 +2,17 @@
 import { createPurchaseOrder, createSalesOrder } from '../../support/scenarios.js';
 
 async function chooseRow({ warehouse, random }, path) {
-  return random.chooseOne((await warehouse.supervisor.get(path)).data);
+  return random.pickOne((await warehouse.supervisor.get(path)).data);
 }
 
 function chooseAssignee({ random, operators }) {
-  return { assigneeId: random.chooseOne(operators).id };
+  return { assigneeId: random.pickOne(operators).id };
 }
 
 function chooseLines({ random, items }, maxQty) {
-  return Array.from({ length: random.nextInteger(1, 3) }, () => {
-    const item = random.chooseOne(items);
-    return [item, random.nextInteger(1, maxQty) + (item.unit === 'kg' ? 0.125 : 0)];
+  return Array.from({ length: random.getInteger(1, 3) }, () => {
+    const item = random.pickOne(items);
+    return [item, random.getInteger(1, maxQty) + (item.unit === 'kg' ? 0.125 : 0)];
   });
 }
 
@@ -23,7 +23,7 @@ async function buildPurchaseRelease(context) {
 
 async function buildSalesRelease(context) {
   const { id } = await createSalesOrder(context.warehouse, chooseLines(context, 5));
-  const priority = context.random.nextInteger(1, 3);
+  const priority = context.random.getInteger(1, 3);
   return [
     `/sales-orders/${id}/release`,
     { ...chooseAssignee(context), priority, allowPartial: true },
@@ -32,22 +32,22 @@ async function buildSalesRelease(context) {
 
 function buildCountOpening(context) {
   const { random, items, shelves } = context;
-  const itemIds = [random.chooseOne(items).id];
-  const locationIds = [random.chooseOne(shelves).id];
-  const scope = random.chooseOne([{ itemIds }, { locationIds }, { itemIds, locationIds }]);
+  const itemIds = [random.pickOne(items).id];
+  const locationIds = [random.pickOne(shelves).id];
+  const scope = random.pickOne([{ itemIds }, { locationIds }, { itemIds, locationIds }]);
   return ['/counts', { ...scope, ...chooseAssignee(context) }];
 }
 
 async function buildCountReview(context) {
   const count = await chooseRow(context, '/counts?status=review');
-  const command = context.random.chooseOne(['approve', 'approve', 'recount', 'cancel']);
+  const command = context.random.pickOne(['approve', 'approve', 'recount', 'cancel']);
   return count && [`/counts/${count.id}/${command}`];
 }
 
 async function buildReassignment(context) {
   const task = await chooseRow(
     context,
-    `/tasks?status=${context.random.chooseOne(['open', 'in_progress'])}`,
+    `/tasks?status=${context.random.pickOne(['open', 'in_progress'])}`,
   );
   return task && [`/tasks/${task.id}/assign`, chooseAssignee(context)];
 }
@@ -66,18 +66,18 @@ async function buildOrderCancellation(context) {
 }
 
 async function buildNewTask(context) {
-  const type = context.random.chooseOne(['receive', 'putaway', 'pick', 'pack', 'handover']);
+  const type = context.random.pickOne(['receive', 'putaway', 'pick', 'pack', 'handover']);
   const source = await chooseRow(context, `/task-sources?type=${type}`);
   return source && ['/tasks', { type, sourceId: source.sourceId, ...chooseAssignee(context) }];
 }
 
 async function buildRemedy(context) {
-  const [type, remedy] = context.random.chooseOne([
+  const [type, remedy] = context.random.pickOne([
     ['short_pick', 'pick-rest'],
     ['problem', 'write-off'],
   ]);
   const discrepancy = await chooseRow(context, `/discrepancies?type=${type}&limit=2`);
-  const pickAgain = context.random.chooseOne([true, false]);
+  const pickAgain = context.random.pickOne([true, false]);
   return (
     discrepancy && [
       `/discrepancies/${discrepancy.id}/${remedy}`,
