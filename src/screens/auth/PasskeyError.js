@@ -1,5 +1,5 @@
 const MESSAGES = {
-  cancelled: 'The passkey request was cancelled or timed out.',
+  cancelled: 'The passkey request was cancelled or timed out. You can try again.',
   missing: 'This device has no Shelfhand passkey. Sign in with a code, then add one.',
   duplicate: 'This device already has a passkey for your account.',
   no_screen_lock: 'A passkey needs a screen lock. Set one up on this device, then try again.',
