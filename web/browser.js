@@ -34,5 +34,11 @@ export const browser = {
       backHandlers.splice(backHandlers.indexOf(handler), 1);
     };
   },
+  /** Asks before the page is left, until the returned function is called. */
+  addUnloadWarning() {
+    const preventUnload = event => event.preventDefault();
+    window.addEventListener('beforeunload', preventUnload);
+    return () => window.removeEventListener('beforeunload', preventUnload);
+  },
   reloadPage: () => window.location.reload(),
 };

@@ -135,7 +135,7 @@ export function Drawing({ name }) {
   return (
     <View aria-hidden>
       <Svg width={160} height={116} viewBox="0 0 160 116">
-        <Circle cx={80} cy={58} r={56} fill={colors.neutralTint} />
+        <Circle cx={80} cy={55} r={52} fill={colors.neutralTint} />
         <Stroke d="M22 106h116M8 106h6M146 106h6" color="outline" />
         {DRAWINGS[name]}
       </Svg>

@@ -33,12 +33,12 @@ export const useInputBoxStyles = createStyles(colors => ({
     borderWidth: 1,
     borderColor: colors.outline,
     borderRadius: radius.lg,
-    backgroundColor: colors.field,
+    backgroundColor: colors.card,
   },
   focused: {
     borderColor: colors.primary,
     boxShadow: `0 0 0 1px ${colors.primary}`,
-    backgroundColor: colors.card,
   },
+  readOnly: { backgroundColor: colors.field },
   invalid: { borderColor: colors.bad, boxShadow: `0 0 0 1px ${colors.bad}` },
 }));

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../theme/index.js';
 import { EmptyState } from './EmptyState.jsx';
 import { ErrorState, StaleDataNotice } from './ErrorState.jsx';
+import { SCROLL_PROPS } from './scrollProps.js';
 import { Spinner } from './Spinner.jsx';
 
 // By default FlashList scrolls to keep the first visible row in place, which hides new top rows.
@@ -99,7 +100,7 @@ function RowList({
       }}
       onLoad={restoreScrollOffset}
       maintainVisibleContentPosition={CONTENT_POSITION}
-      keyboardShouldPersistTaps="handled"
+      {...SCROLL_PROPS}
       {...props}
     />
   );

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, RefreshControl, ScrollView, View } from 'react-na
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStyles, spacing } from '../theme/index.js';
 import { ContentColumn, ContentWidthContext } from './ContentColumn.jsx';
+import { SCROLL_PROPS } from './scrollProps.js';
 import { IsDetailPaneContext } from './SplitView.jsx';
 
 /** The frame of every screen: header, body and footer, clear of the keyboard and the home bar. */
@@ -33,13 +34,14 @@ export function Screen({
       {/* Android draws edge to edge and does not resize the window, so it needs padding too. */}
       <KeyboardAvoidingView
         behavior={isDetailPane ? undefined : 'padding'}
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.screen, style]}
       >
         {header}
         {scroll ? (
           <ScrollView
             contentContainerStyle={styles.grow}
-            keyboardShouldPersistTaps="handled"
+            {...SCROLL_PROPS}
             refreshControl={
               onRefresh && <RefreshControl refreshing={isRefreshing} onRefresh={onRefresh} />
             }

@@ -1,12 +1,11 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
-import { createStyles } from '../theme/index.js';
+import { StyleSheet } from 'react-native';
 import { IconButton } from './IconButton.jsx';
 import { TextField } from './TextField.jsx';
 
 export function SearchField({ value, onChangeText, placeholder = 'Search', onScan, ...props }) {
-  const styles = useStyles();
   return (
     <TextField
       label={placeholder}
@@ -34,6 +33,6 @@ export function SearchField({ value, onChangeText, placeholder = 'Search', onSca
   );
 }
 
-const useStyles = createStyles(colors => ({
-  box: { minHeight: 50, backgroundColor: colors.card },
-}));
+const styles = StyleSheet.create({
+  box: { minHeight: 50 },
+});

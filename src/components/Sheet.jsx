@@ -4,7 +4,6 @@ import {
   Animated,
   Easing,
   KeyboardAvoidingView,
-  Modal,
   Platform,
   Pressable,
   ScrollView,
@@ -18,6 +17,8 @@ import { ScanLayer } from '../scanning/ScanProvider.jsx';
 import { createStyles, radius, sizes, spacing } from '../theme/index.js';
 import { ButtonRow } from './ButtonRow.jsx';
 import { IconButton } from './IconButton.jsx';
+import { Overlay } from './Overlay.jsx';
+import { SCROLL_PROPS } from './scrollProps.js';
 import { Text } from './Text.jsx';
 import { ToastHost } from './toast.jsx';
 
@@ -53,7 +54,11 @@ function SheetPanel({
   const translateY = useEntranceOffset();
   useBrowserBack(onClose);
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      style={styles.scrim}
+    >
       <View
         style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + spacing.xl }]}
       >
@@ -76,7 +81,7 @@ function SheetPanel({
           {scroll ? (
             <ScrollView
               contentContainerStyle={styles.content}
-              keyboardShouldPersistTaps="handled"
+              {...SCROLL_PROPS}
               alwaysBounceVertical={false}
             >
               {children}
@@ -97,28 +102,22 @@ function SheetPanel({
   );
 }
 
-/**
- * A bottom sheet, or a centred dialog in a wide window. `notice` stays in view above `footer`.
- * iOS presents one modal per parent, so a sheet that opens over another must be its child.
- */
-export function Sheet({ visible, ...props }) {
+/** A bottom sheet, or a centred dialog in a wide window. `notice` stays in view above `footer`. */
+export function Sheet({ visible, opensSystemDialog, ...props }) {
   if (!visible) {
     return null;
   }
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'landscape']}
-      aria-label={props.title}
+    <Overlay
+      label={props.title}
       onRequestClose={props.onClose}
+      opensSystemDialog={opensSystemDialog}
     >
       <ScanLayer>
         <SheetPanel {...props} />
       </ScanLayer>
       <ToastHost />
-    </Modal>
+    </Overlay>
   );
 }
 

@@ -28,10 +28,7 @@ export function StatTile({ label, value, icon, color = 'info', selected = false,
     >
       <View aria-hidden style={styles.wave}>
         <Svg width="100%" height="100%" viewBox="0 0 120 44" preserveAspectRatio="none">
-          <Path
-            d="M0 11C18 3 32 4 52 10S92 12 120 2V44H0z"
-            fill={selected ? colors.warningTint : colors.cardWave}
-          />
+          <Path d="M0 11C18 3 32 4 52 10S92 12 120 2V44H0z" fill={colors.cardWave} />
         </Svg>
       </View>
       <Text

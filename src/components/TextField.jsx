@@ -42,6 +42,7 @@ export function TextField({
         style={[
           boxStyles.box,
           boxStyle,
+          props.editable === false && boxStyles.readOnly,
           isFocused && boxStyles.focused,
           error && boxStyles.invalid,
         ]}

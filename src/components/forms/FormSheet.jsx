@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning.js';
 import { Button } from '../Button.jsx';
 import { DiscardChangesDialog } from '../DiscardChangesDialog.jsx';
 import { Sheet } from '../Sheet.jsx';
@@ -19,6 +20,7 @@ export function FormSheet({
 }) {
   const { isDirty, isSubmitting } = useFormState({ control: form.control });
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  useUnloadWarning(isDirty);
 
   function closeSheet() {
     onClose();

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 import { useFormState } from 'react-hook-form';
+import { useUnloadWarning } from '../../hooks/useUnloadWarning.js';
 import { DiscardChangesDialog } from '../DiscardChangesDialog.jsx';
 import { isSubmitInProgress } from './useSubmit.js';
 
@@ -9,6 +10,7 @@ export function UnsavedChangesGuard({ control }) {
   const navigation = useNavigation();
   const { isDirty } = useFormState({ control });
   const [blockedAction, setBlockedAction] = useState(null);
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, ({ data: { action } }) =>
     isSubmitInProgress(control) ? navigation.dispatch(action) : setBlockedAction(action),
   );
