@@ -53,7 +53,7 @@ export function AddPasskeySheet({ title, cancelLabel, onClose }) {
 
   if (codeSentAt) {
     return (
-      <Sheet visible title="Confirm that it is you" onClose={onClose}>
+      <Sheet visible opensSystemDialog title="Confirm that it is you" onClose={onClose}>
         <CodeForm
           email={user.email}
           sentAt={codeSentAt}
@@ -72,7 +72,7 @@ export function AddPasskeySheet({ title, cancelLabel, onClose }) {
     </>
   );
   return (
-    <Sheet visible title={title} onClose={onClose} footer={footer}>
+    <Sheet visible opensSystemDialog title={title} onClose={onClose} footer={footer}>
       <Row gap="md">
         <IconTile icon={KeyRound} tone="info" />
         <Text style={styles.point}>
