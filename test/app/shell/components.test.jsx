@@ -1,5 +1,6 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { Button } from '../../../src/components/Button.jsx';
 import { ConfirmDialog } from '../../../src/components/ConfirmDialog.jsx';
 import { ErrorBoundary } from '../../../src/components/ErrorBoundary.jsx';
@@ -33,9 +34,11 @@ test.each(['disabled', 'loading'])('a %s Button ignores presses', async state =>
 });
 
 test("Android's Back button closes a Sheet", async () => {
+  const platformOverride = jest.replaceProperty(Platform, 'OS', 'android');
   const onClose = jest.fn();
   await renderComponent(<Sheet visible title="All lines" onClose={onClose} />);
   await fireEventAsync(screen.getByText('All lines'), 'requestClose');
+  platformOverride.restore();
   expect(onClose).toHaveBeenCalledTimes(1);
 });
 
