@@ -1,3 +1,4 @@
+import { getProductCode } from '@shelfhand/domain/barcodes/codeKeys.js';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import { useState } from 'react';
 import { useController } from 'react-hook-form';
@@ -33,4 +34,9 @@ export function BarcodeField({ control, name, label, ...props }) {
       />
     </>
   );
+}
+
+/** Puts a keyboard scanner's `scan` into the field `name`, as if the user had typed it. */
+export function fillCodeField(form, name, scan) {
+  form.setValue(name, getProductCode(scan.code), { shouldDirty: true, shouldValidate: true });
 }

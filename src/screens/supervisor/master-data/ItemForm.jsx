@@ -24,7 +24,7 @@ import { Stack } from '../../../components/Stack.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useScanTarget } from '../../../scanning/useScanTarget.js';
 import { spacing } from '../../../theme/index.js';
-import { BarcodeField, CodeField } from './CodeField.jsx';
+import { BarcodeField, CodeField, fillCodeField } from './CodeField.jsx';
 import { RecordFormSheet } from './RecordFormSheet.jsx';
 
 const EMPTY_ITEM = { sku: '', name: '', unit: DEFAULT_UNIT, barcode: '', barcodes: [] };
@@ -84,7 +84,7 @@ export function ItemForm({ record, ...sheetProps }) {
     }
     const emptyName = names.find(name => !form.getValues(name));
     if (emptyName) {
-      form.setValue(emptyName, code, { shouldDirty: true, shouldValidate: true });
+      fillCodeField(form, emptyName, scan);
     } else {
       extraBarcodes.append(
         { code, packQty: null },

@@ -1,11 +1,10 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getProductCode } from '@shelfhand/domain/barcodes/codeKeys.js';
 import { locationSchema } from '@shelfhand/domain/schemas/masterData.js';
 import { ZONE_LABELS, ZONES } from '@shelfhand/domain/vocabulary.js';
 import { useForm, useWatch } from 'react-hook-form';
 import { FormChipGroup, FormQuantityField } from '../../../components/forms/fields.jsx';
 import { useScanTarget } from '../../../scanning/useScanTarget.js';
-import { BarcodeField, CodeField } from './CodeField.jsx';
+import { BarcodeField, CodeField, fillCodeField } from './CodeField.jsx';
 import { RecordFormSheet } from './RecordFormSheet.jsx';
 import { ZONE_DESCRIPTIONS } from './zones.js';
 
@@ -47,9 +46,7 @@ export function LocationForm({ record, ...sheetProps }) {
     defaultValues: toFormValues(record ?? EMPTY_LOCATION),
   });
   const { control } = form;
-  useScanTarget(({ code }) =>
-    form.setValue('barcode', getProductCode(code), { shouldDirty: true, shouldValidate: true }),
-  );
+  useScanTarget(scan => fillCodeField(form, form.getValues('code') ? 'barcode' : 'code', scan));
   return (
     <RecordFormSheet form={form} record={record} {...sheetProps}>
       <CodeField control={control} name="code" label="Code" placeholder="A-01-1" />

@@ -60,8 +60,14 @@ export function MasterDataScreen({ navigation, route }) {
           />
         )
       }
-      detail={selectedId && <RecordPage key={selectedId} kind={kind} id={selectedId} />}
-      placeholder={`Choose one of the ${kind.name} to see and edit it.`}
+      detail={
+        !checkedIds && selectedId && <RecordPage key={selectedId} kind={kind} id={selectedId} />
+      }
+      placeholder={
+        checkedIds
+          ? `Tick the ${kind.name} that need a label.`
+          : `Choose one of the ${kind.name} to see and edit it.`
+      }
     >
       <Tabs options={TAB_OPTIONS} value={kind.name} onChange={selectTab} />
       <RecordList

@@ -10,7 +10,8 @@ import { Notice } from '../../../components/Notice.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { showToast } from '../../../components/toast.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { CodeField } from './CodeField.jsx';
+import { useScanTarget } from '../../../scanning/useScanTarget.js';
+import { CodeField, fillCodeField } from './CodeField.jsx';
 import { PickSequenceField, ZoneField } from './LocationForm.jsx';
 
 const EMPTY_RACK = { firstCode: '', lastCode: '', zone: 'storage', pickSeq: null };
@@ -46,6 +47,9 @@ export function RackForm({ onSaved, onClose }) {
   const { post } = useWrite();
   const form = useForm({ resolver: zodResolver(rackSchema), defaultValues: EMPTY_RACK });
   const { control } = form;
+  useScanTarget(scan =>
+    fillCodeField(form, form.getValues('firstCode') ? 'lastCode' : 'firstCode', scan),
+  );
 
   async function saveRack(values) {
     const { count, ids } = await post('/locations/rack', values);

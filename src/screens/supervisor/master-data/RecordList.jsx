@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import FileUp from 'lucide-react-native/icons/file-up';
 import { useState } from 'react';
 import { FilterChip } from '../../../components/FilterChip.jsx';
 import { List } from '../../../components/List.jsx';
@@ -13,10 +15,16 @@ const INACTIVE_CARD_PROPS = { tone: 'neutral', badge: { label: 'Inactive' } };
 
 /** The searchable list of one kind. Its rows are checkboxes while `checkedIds` is an array. */
 export function RecordList({ kind, selectedId, checkedIds, onPress }) {
+  const navigation = useNavigation();
   const search = useSearch();
   const [filters, setFilters] = useState({});
   const source = usePagedList(kind.path, { ...filters, q: search.query });
   const isFiltered = Boolean(search.query) || Object.values(filters).some(Boolean);
+  const importAction = {
+    label: 'Import from a file',
+    icon: FileUp,
+    onPress: () => navigation.navigate('Import', { kind: kind.name }),
+  };
 
   const renderFilter = ({ name, ...props }) => (
     <FilterChip
@@ -58,7 +66,7 @@ export function RecordList({ kind, selectedId, checkedIds, onPress }) {
       source={source}
       header={header}
       renderRow={renderRecord}
-      empty={isFiltered ? NO_MATCHES : kind.empty}
+      empty={isFiltered ? NO_MATCHES : { ...kind.empty, action: kind.isScannable && importAction }}
     />
   );
 }

@@ -91,7 +91,7 @@ export function UserDetails({ record: user }) {
         facts={{
           'E-mail': user.email,
           Role: ROLE_LABELS[user.role],
-          'Open tasks': String(user.openTaskCount),
+          'Open tasks': user.role === 'operator' && String(user.openTaskCount),
         }}
       />
       {user.active && <UserSessions userId={user.id} />}

@@ -26,21 +26,21 @@ const WAREHOUSE_LINKS = [
     icon: Boxes,
     tone: 'putaway',
     label: 'Stock',
-    description: 'What is where, and how it got there',
+    description: 'By item and by location',
   },
   {
     routeName: 'MasterData',
     icon: Database,
     tone: 'pick',
     label: 'Master Data',
-    description: 'Items, locations, couriers and users',
+    description: 'Items, locations, couriers, users',
   },
   {
     routeName: 'Handovers',
     icon: Truck,
     tone: 'handover',
     label: 'Handovers',
-    description: 'Courier collections and manifests',
+    description: 'Collections and manifests',
   },
 ];
 
@@ -66,13 +66,13 @@ const SETTINGS_LINKS = [
     routeName: 'WarehouseSettings',
     icon: Settings,
     label: 'Warehouse settings',
-    description: 'Name, time zone, follow-on tasks',
+    description: 'Name, time zone, assignment',
   },
   {
     routeName: 'ConnectPhone',
     icon: QrCode,
     label: 'Connect a phone',
-    description: 'Set up another device by scanning',
+    description: 'Set up another device',
   },
   {
     routeName: 'AuditTrail',
@@ -84,7 +84,7 @@ const SETTINGS_LINKS = [
     routeName: 'Profile',
     icon: CircleUser,
     label: 'Profile',
-    description: 'Scanning, passkeys and signing out',
+    description: 'Scanning, passkeys, sign out',
   },
 ];
 
@@ -119,7 +119,7 @@ export function MoreScreen({ navigation }) {
             icon={Printer}
             tone="pack"
             label="Tote labels"
-            description="Print labels for reusable totes"
+            description="For reusable totes"
             onPress={() => setIsPrintingTotes(true)}
           />
         </MenuGroup>

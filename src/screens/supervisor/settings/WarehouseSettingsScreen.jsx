@@ -113,7 +113,7 @@ function SettingsForm({ settings: { name, timezone, assignFollowOnTasks } }) {
         <FormSwitchRow
           control={control}
           name="assignFollowOnTasks"
-          label="Keep work with the same operator"
+          label="Assign automatically"
           description="A put-away, pack or handover goes to whoever finished the step before. Turn this off to assign them yourself from the board."
         />
       </MenuGroup>

@@ -28,5 +28,5 @@ export function StockFigures({ stock: { qtyOnHand, qtyReserved, qtyAvailable, qt
 }
 
 const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: 60 },
+  figure: { flexGrow: 1, minWidth: '22%' },
 });

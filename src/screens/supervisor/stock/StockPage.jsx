@@ -60,8 +60,9 @@ function StockBreakdown({ item, location, resource, figures }) {
   const navigation = useNavigation();
   const scope = { itemId: item?.id, locationId: location?.id };
   // One item at one location is a single stock row, which `figures` already shows.
-  const tabNames = Object.keys(BREAKDOWNS).filter(name => !(item && location && name === 'onHand'));
-  const [tabName, setTabName] = useState(tabNames[0]);
+  const isSingleRow = Boolean(item && location);
+  const tabNames = Object.keys(BREAKDOWNS).filter(name => !isSingleRow || name !== 'onHand');
+  const [tabName, setTabName] = useState(isSingleRow ? 'movements' : 'onHand');
   const { path, params, Card: RowCard, empty } = BREAKDOWNS[tabName];
   const source = usePagedList(path, { ...scope, ...params });
   const isCountable = location
