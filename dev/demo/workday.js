@@ -130,7 +130,7 @@ async function seedCounts({ supervisor, operator, secondOperator, shelfIds }) {
 
   const counted = await openCount(['A-01-3', 'A-02-1'], buildAssignment(secondOperator));
   await submitCount(secondOperator, counted, { deviations: { 'BWL-WH-16': -2, 'CUP-ES-08': 1 } });
-  await openCount(['B-01-2', 'B-02-2'], buildAssignment(operator, { priority: 3 }));
+  await openCount(['B-02-2', 'C-01-3'], buildAssignment(operator, { priority: 3 }));
 }
 
 export async function seedWorkday(demo) {
