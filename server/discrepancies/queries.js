@@ -1,7 +1,6 @@
-import { and, eq, inArray } from 'drizzle-orm';
-import { selectMemberName } from '../db/relatedRows.js';
+import { and, eq, or } from 'drizzle-orm';
+import { matchJoinedSearch, selectMemberName } from '../db/relatedRows.js';
 import { counts, discrepancies, items, locations, tasks } from '../db/schema/index.js';
-import { matchSearch } from '../db/search.js';
 import { createNotFoundError } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
 import { listRemedies } from './remedies.js';
@@ -11,17 +10,14 @@ const NEWEST_FIRST = [
   [discrepancies.id, 'desc'],
 ];
 
-/** A union, so that each table's own search index is used. */
-function matchDiscrepancySearch(db, text) {
-  const selectIdsBy = (table, foreignKey, columns) =>
-    db
-      .select({ id: discrepancies.id })
-      .from(discrepancies)
-      .innerJoin(table, eq(table.id, foreignKey))
-      .where(matchSearch(text, columns));
-  const byTask = selectIdsBy(tasks, discrepancies.taskId, [tasks.ref, tasks.partyName]);
-  const byItem = selectIdsBy(items, discrepancies.itemId, [items.sku, items.name]);
-  return inArray(discrepancies.id, byTask.unionAll(byItem));
+const SEARCHED_JOINS = [
+  { table: tasks, foreignKey: discrepancies.taskId, columns: [tasks.ref, tasks.partyName] },
+  { table: items, foreignKey: discrepancies.itemId, columns: [items.sku, items.name] },
+];
+
+async function matchDiscrepancySearch(db, warehouseId, text) {
+  const conditions = SEARCHED_JOINS.map(join => matchJoinedSearch(db, warehouseId, text, join));
+  return or(...(await Promise.all(conditions)));
 }
 
 function getDiscrepancyFields(warehouseId) {
@@ -54,7 +50,10 @@ function getDiscrepancyFields(warehouseId) {
   };
 }
 
-export function listDiscrepancies(db, { warehouseId }, query) {
+export async function listDiscrepancies(db, { warehouseId }, query) {
+  const searchCondition = query.q
+    ? await matchDiscrepancySearch(db, warehouseId, query.q)
+    : undefined;
   return fetchPage(query, NEWEST_FIRST, page =>
     db
       .select({ ...getDiscrepancyFields(warehouseId), cursor: page.cursor })
@@ -69,7 +68,7 @@ export function listDiscrepancies(db, { warehouseId }, query) {
           query.type && eq(discrepancies.type, query.type),
           query.taskId && eq(discrepancies.taskId, query.taskId),
           query.resolved === undefined ? undefined : eq(discrepancies.resolved, query.resolved),
-          query.q ? matchDiscrepancySearch(db, query.q) : undefined,
+          searchCondition,
           page.condition,
         ),
       ),

@@ -1,10 +1,10 @@
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, exists, inArray, or } from 'drizzle-orm';
 import { attachChildren, listIds, selectMemberName } from '../db/relatedRows.js';
 import { couriers, handovers, parcels, salesOrders, shipments } from '../db/schema/index.js';
 import { matchSearch } from '../db/search.js';
 import { createNotFoundError } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
-import { selectMatchingShipmentIds } from './queries.js';
+import { matchShipmentSearch } from './queries.js';
 
 const NEWEST_FIRST = [
   [handovers.handedOverAt, 'desc'],
@@ -12,18 +12,15 @@ const NEWEST_FIRST = [
 ];
 
 /** Matches a parcel label, an order's reference or customer, or the receiver's name. */
-function matchHandoverSearch(db, warehouseId, text) {
-  const byShipment = db
-    .select({ id: shipments.handoverId })
+async function matchHandoverSearch(db, warehouseId, text) {
+  const matchingShipments = db
+    .select({ id: shipments.id })
     .from(shipments)
-    .where(inArray(shipments.id, selectMatchingShipmentIds(db, warehouseId, text)));
-  const byReceiver = db
-    .select({ id: handovers.id })
-    .from(handovers)
+    .innerJoin(salesOrders, eq(salesOrders.id, shipments.salesOrderId))
     .where(
-      and(eq(handovers.warehouseId, warehouseId), matchSearch(text, [handovers.receiverName])),
+      and(eq(shipments.handoverId, handovers.id), await matchShipmentSearch(db, warehouseId, text)),
     );
-  return inArray(handovers.id, byShipment.unionAll(byReceiver));
+  return or(matchSearch(text, [handovers.receiverName]), exists(matchingShipments));
 }
 
 async function attachParcels(db, handoverRows) {
@@ -46,6 +43,7 @@ async function attachParcels(db, handoverRows) {
 }
 
 export async function listHandovers(db, { warehouseId }, query) {
+  const searchCondition = query.q ? await matchHandoverSearch(db, warehouseId, query.q) : undefined;
   const { data, next } = await fetchPage(query, NEWEST_FIRST, page =>
     db
       .select({
@@ -66,7 +64,7 @@ export async function listHandovers(db, { warehouseId }, query) {
           eq(handovers.warehouseId, warehouseId),
           query.id && eq(handovers.id, query.id),
           query.courierId && eq(handovers.courierId, query.courierId),
-          query.q ? matchHandoverSearch(db, warehouseId, query.q) : undefined,
+          searchCondition,
           page.condition,
         ),
       ),

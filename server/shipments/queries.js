@@ -1,8 +1,8 @@
 import { getScanKeys } from '@shelfhand/domain/barcodes/codeKeys.js';
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
-import { attachChildren, listIds, selectMemberName } from '../db/relatedRows.js';
-import { codes, couriers, handovers, parcels, salesOrders, shipments } from '../db/schema/index.js';
-import { matchSearch } from '../db/search.js';
+import { and, eq, inArray, or } from 'drizzle-orm';
+import { findCodeEntries } from '../codes/registry.js';
+import { attachChildren, listIds, matchJoinedSearch, selectMemberName } from '../db/relatedRows.js';
+import { couriers, handovers, parcels, salesOrders, shipments } from '../db/schema/index.js';
 import { fetchPage } from '../http/paging.js';
 
 const NEWEST_FIRST = [
@@ -10,29 +10,19 @@ const NEWEST_FIRST = [
   [shipments.id, 'desc'],
 ];
 
-/** Selects the ids of shipments whose order matches `text`, or that have it as a parcel label. */
-export function selectMatchingShipmentIds(db, warehouseId, text) {
-  const byLabel = db
-    .select({ id: codes.ownerId })
-    .from(codes)
-    .where(
-      and(
-        eq(codes.warehouseId, warehouseId),
-        inArray(codes.key, getScanKeys(text)),
-        isNotNull(codes.entry),
-      ),
-    );
-  const byOrder = db
-    .select({ id: shipments.id })
-    .from(shipments)
-    .innerJoin(salesOrders, eq(salesOrders.id, shipments.salesOrderId))
-    .where(
-      and(
-        eq(salesOrders.warehouseId, warehouseId),
-        matchSearch(text, [salesOrders.ref, salesOrders.customerName]),
-      ),
-    );
-  return byLabel.unionAll(byOrder);
+const ORDER_JOIN = {
+  table: salesOrders,
+  foreignKey: shipments.salesOrderId,
+  columns: [salesOrders.ref, salesOrders.customerName],
+};
+
+/** Matches a whole parcel label, or the order's reference or customer. The query joins the order. */
+export async function matchShipmentSearch(db, warehouseId, text) {
+  const entriesByKey = await findCodeEntries(db, warehouseId, getScanKeys(text));
+  return or(
+    inArray(shipments.id, listIds([...entriesByKey.values()])),
+    await matchJoinedSearch(db, warehouseId, text, ORDER_JOIN),
+  );
 }
 
 async function attachParcels(db, shipmentRows) {
@@ -45,6 +35,7 @@ async function attachParcels(db, shipmentRows) {
 }
 
 export async function listShipments(db, { warehouseId }, query) {
+  const searchCondition = query.q ? await matchShipmentSearch(db, warehouseId, query.q) : undefined;
   const { data, next } = await fetchPage(query, NEWEST_FIRST, page =>
     db
       .select({
@@ -72,9 +63,7 @@ export async function listShipments(db, { warehouseId }, query) {
           eq(shipments.warehouseId, warehouseId),
           query.salesOrderId && eq(shipments.salesOrderId, query.salesOrderId),
           query.status && eq(shipments.status, query.status),
-          query.q
-            ? inArray(shipments.id, selectMatchingShipmentIds(db, warehouseId, query.q))
-            : undefined,
+          searchCondition,
           page.condition,
         ),
       ),

@@ -66,7 +66,7 @@ function getTaskFields(db, warehouseId) {
     // A put-away follows either a receipt or a cancelled pick, so its type does not tell.
     sourceType: sql`case
       when ${tasks.type} = 'count' then 'count'
-      when ${salesOrders.id} is null then 'purchase_order'
+      when ${db.$count(salesOrders, eq(salesOrders.id, tasks.sourceId))} = 0 then 'purchase_order'
       else 'sales_order' end`,
     ref: tasks.ref,
     partyName: tasks.partyName,
@@ -119,7 +119,6 @@ export async function listTasks(db, actor, query) {
     db
       .select({ ...getTaskFields(db, warehouseId), cursor: page.cursor })
       .from(tasks)
-      .leftJoin(salesOrders, eq(salesOrders.id, tasks.sourceId))
       .where(
         and(
           eq(tasks.warehouseId, warehouseId),

@@ -42,12 +42,18 @@ async function importFiles(page) {
   await pressButton(page, 'Back');
 }
 
+async function printAndClose(page) {
+  const codes = await printLabels(page);
+  await pressButton(page, 'Close');
+  return codes;
+}
+
 /** Follows a set-up step to its list, prints every label, and returns the codes read off them. */
 async function printAllLabels(page, stepName) {
   await getCard(page, stepName).click();
   await pressButton(page, 'Print labels');
   await pressButton(page, 'Print all');
-  const codes = await printLabels(page);
+  const codes = await printAndClose(page);
   await pressButton(page, 'Back');
   return codes;
 }
@@ -125,7 +131,7 @@ test('a new supervisor goes from an empty warehouse to a shipped order in the SQ
     await openTab(page, 'Sales');
     await releaseOrder(page, 'SO-1');
     await pressButton(page, 'Tote label');
-    const [toteCode] = await printLabels(page);
+    const [toteCode] = await printAndClose(page);
     await runTask(phone, { type: 'pick', ref: 'SO-1' }, [shelfCode, itemCode, itemCode]);
     await runTask(phone, { type: 'pack', ref: 'SO-1' }, [toteCode, itemCode, itemCode], () =>
       weighParcel(phone, 1.4),
@@ -134,7 +140,7 @@ test('a new supervisor goes from an empty warehouse to a shipped order in the SQ
 
   await test.step('the parcel is handed over', async () => {
     await pressButton(page, 'Parcel labels');
-    const parcelLabels = await printLabels(page);
+    const parcelLabels = await printAndClose(page);
     await startTask(phone, { type: 'handover', ref: 'SO-1' });
     await pressButton(phone, 'Swift Parcels');
     await scanCodes(phone, parcelLabels);

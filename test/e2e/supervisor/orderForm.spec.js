@@ -126,3 +126,25 @@ test('an open order is edited', async ({ page, warehouse }) => {
   const { lines } = await supervisor.get(`/sales-orders/${order.id}`);
   expect(lines).toMatchObject([{ itemId: mug.id, qtyOrdered: 5 }]);
 });
+
+test('an edit survives scrolling through a long order', async ({ page, warehouse }) => {
+  const { supervisor, bowl, mug } = warehouse;
+  const quantities = Array.from({ length: 40 }, (_, index) => index + 1);
+  const order = await createSalesOrder(
+    warehouse,
+    quantities.map(qty => [mug, qty]),
+    { ref: 'SO-1' },
+  );
+  await signInToTab(page, warehouse, 'Orders');
+  await getCard(page, 'SO-1').click();
+  await pressButton(page, 'Edit order');
+
+  await page.getByLabel('Quantity of Stoneware mug').first().fill('99');
+  await scanCode(page, bowl.barcode);
+  await expect(page.getByLabel('Quantity of Cereal bowl')).toBeInViewport();
+  await pressButton(page, 'Save order');
+
+  await expectText(page, 'SO-1 saved');
+  const { lines } = await supervisor.get(`/sales-orders/${order.id}`);
+  expect(lines.map(line => line.qtyOrdered)).toEqual([99, ...quantities.slice(1), 1]);
+});

@@ -1,3 +1,4 @@
+import { salesOrders } from '../../../server/db/schema/index.js';
 import { openCount, packOrder, releasePick } from '../../support/scenarios.js';
 import {
   countBowls,
@@ -124,6 +125,20 @@ describe('shipments and handovers', () => {
   test('shipments are filtered by status', async () => {
     expect(await listField(warehouse.supervisor, '/shipments?status=packed', 'orderRef')).toEqual([
       'SO-3',
+    ]);
+  });
+
+  test('text that a thousand orders share still finds its handovers', async () => {
+    const orders = Array.from({ length: 1000 }, (_, index) => ({
+      warehouseId: warehouse.id,
+      ref: `BULK-${index}`,
+      customerName: 'Harbour Cafe',
+    }));
+    await warehouse.server.db.insert(salesOrders).values(orders);
+
+    expect(await listField(warehouse.supervisor, '/handovers?q=harbour', 'courierName')).toEqual([
+      'City Cargo',
+      'Swift Parcels',
     ]);
   });
 
