@@ -14,8 +14,9 @@ import { createKeystrokeReader } from '../src/scanning/keystrokes.js';
 import { useLatestRef } from '../src/scanning/useLatestRef.js';
 
 const INPUT_INDEXES = [0, 1, 2];
-// No event reports that a visible field has lost the focus.
-const FOCUS_POLL_MS = 150;
+// No event reports that a visible field has lost the focus. The first poll also leaves time for
+// an `autoFocus` field that mounts with this component.
+const FOCUS_POLL_MS = 100;
 const CLEAR_AT_LENGTH = 2 * MAX_SCAN_LENGTH;
 
 /** `clear()` is dropped if a key arrives first, so only the next text shows whether it worked. */
@@ -27,6 +28,7 @@ function getNewText(previousText, text) {
 export function KeyboardScanner({ onCode }) {
   const onCodeRef = useLatestRef(onCode);
   const inputs = useRef([]);
+  const hasNativeFocus = useRef(false);
   const texts = useRef([]);
   const [reader] = useState(() =>
     createKeystrokeReader({ onCode: code => onCodeRef.current(code) }),
@@ -34,11 +36,15 @@ export function KeyboardScanner({ onCode }) {
 
   useEffect(() => {
     function claimFocus() {
+      const [firstInput] = inputs.current;
+      // React Native records a focus request as granted even if its modal is not on screen yet.
+      if (firstInput?.isFocused() && !hasNativeFocus.current) {
+        firstInput.blur();
+      }
       if (!TextInput.State.currentlyFocusedInput()) {
-        inputs.current[0]?.focus();
+        firstInput?.focus();
       }
     }
-    claimFocus();
     const timer = setInterval(claimFocus, FOCUS_POLL_MS);
     return () => {
       clearInterval(timer);
@@ -59,9 +65,13 @@ export function KeyboardScanner({ onCode }) {
     }
   }
 
-  function handleTab() {
-    reader.readCharacter('\t', Date.now());
-    inputs.current[0]?.focus();
+  function handleFocusChange(index, hasFocus) {
+    if (index === 0) {
+      hasNativeFocus.current = hasFocus;
+    } else if (hasFocus) {
+      reader.readCharacter('\t', Date.now());
+      inputs.current[0]?.focus();
+    }
   }
 
   return (
@@ -84,7 +94,8 @@ export function KeyboardScanner({ onCode }) {
           caretHidden
           contextMenuHidden
           onChangeText={text => handleChange(index, text)}
-          onFocus={index > 0 ? handleTab : undefined}
+          onFocus={() => handleFocusChange(index, true)}
+          onBlur={() => handleFocusChange(index, false)}
         />
       ))}
     </View>

@@ -1,4 +1,4 @@
-import { getScanKeys } from '@shelfhand/domain/barcodes/codeKeys.js';
+import { getCodeKey, getProductCode } from '@shelfhand/domain/barcodes/codeKeys.js';
 
 const AGREEING_FRAME_COUNT = 2;
 /** A code has left the view once frames have lacked it for this long. */
@@ -6,9 +6,9 @@ export const ABSENCE_TIMEOUT_MS = 600;
 // One frame counts for at most this long, so a stall or a pause never looks like an absence.
 const MAX_FRAME_INTERVAL_MS = 100;
 
-/** A decoder may report one label as UPC-A in one frame and as EAN-13 in the next. */
+/** A pack may show one GTIN twice, as an EAN and inside a QR code. It is still one pack. */
 function getIdentity(code) {
-  return getScanKeys(code)[0] ?? code;
+  return getCodeKey(getProductCode(code));
 }
 
 /** The nearest aimed code wins, even if this frame missed it. Of two as near, the last seen wins. */

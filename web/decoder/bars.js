@@ -3,6 +3,8 @@
  * agreement is evidence. Both return a list of `{start, end}` in fractional sample indexes.
  */
 
+const { floor, max, min } = Math;
+
 // Radii in samples, for a module of about five samples.
 const SHARPEN_RADIUS = 3;
 const BACKGROUND_RADIUS = 40;
@@ -16,11 +18,11 @@ function applyBoxFilter(levels, radius) {
   const filtered = new Float32Array(levels.length);
   let sum = levels[0] * radius;
   for (let index = 0; index <= radius; index += 1) {
-    sum += levels[Math.min(index, lastIndex)];
+    sum += levels[min(index, lastIndex)];
   }
   for (let index = 0; index <= lastIndex; index += 1) {
     filtered[index] = sum / (2 * radius + 1);
-    sum += levels[Math.min(index + radius + 1, lastIndex)] - levels[Math.max(index - radius, 0)];
+    sum += levels[min(index + radius + 1, lastIndex)] - levels[max(index - radius, 0)];
   }
   return filtered;
 }
@@ -49,7 +51,7 @@ function interpolateCrossing(levels, index, threshold) {
 
 /** Pairs alternating falling and rising `edges`. */
 function pairEdges(edges) {
-  return Array.from({ length: Math.floor(edges.length / 2) }, (_, index) => ({
+  return Array.from({ length: floor(edges.length / 2) }, (_, index) => ({
     start: edges[2 * index],
     end: edges[2 * index + 1],
   }));
@@ -70,9 +72,9 @@ export function findBarsByThreshold(levels) {
 
 function measureCentralRange(levels) {
   let [lowest, highest] = [Infinity, -Infinity];
-  for (let index = Math.floor(levels.length / 4); index < levels.length * 0.75; index += 1) {
-    lowest = Math.min(lowest, levels[index]);
-    highest = Math.max(highest, levels[index]);
+  for (let index = floor(levels.length / 4); index < levels.length * 0.75; index += 1) {
+    lowest = min(lowest, levels[index]);
+    highest = max(highest, levels[index]);
   }
   return highest - lowest;
 }
@@ -99,7 +101,7 @@ function findExtrema(levels, minSwing) {
 function locateEdge(levels, fromIndex, toIndex) {
   const swing = levels[toIndex] - levels[fromIndex];
   const meanFraction = (1 - levels[fromIndex]) / swing;
-  const fraction = Math.min(Math.max((0.5 + meanFraction) / 2, 0.1), 0.9);
+  const fraction = min(max((0.5 + meanFraction) / 2, 0.1), 0.9);
   const threshold = levels[fromIndex] + swing * fraction;
   let index = fromIndex;
   while ((levels[index + 1] - threshold) * swing < 0) {
@@ -109,7 +111,7 @@ function locateEdge(levels, fromIndex, toIndex) {
 }
 
 function getNarrowWidth(widths) {
-  return Float32Array.from(widths).sort()[Math.floor(widths.length * NARROW_QUANTILE)] ?? 0;
+  return Float32Array.from(widths).sort()[floor(widths.length * NARROW_QUANTILE)] ?? 0;
 }
 
 /** Spread ink or overexposure changes every bar by the same amount, which turns an EAN 1 into a 7. */

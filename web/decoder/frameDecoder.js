@@ -5,6 +5,8 @@ import { FALLBACK_PASSES, runQuickPass } from './passes.js';
 // line is a vote, and no fallback pass has enough votes to confirm a value by itself.
 const REQUIRED_VOTE_COUNT = 6;
 const MAX_FALLBACK_VOTE_COUNT = 4;
+// ZXing throws on a picture of a few pixels, which a viewfinder can be during layout.
+const MIN_IMAGE_SIZE = 8;
 
 /** Returns the symbols under the aim, the nearest first. `image` is what the viewfinder shows. */
 function listAimedSymbols(symbols, { width, height }) {
@@ -53,6 +55,9 @@ export function createFrameDecoder() {
 
   /** Resolves to the symbols in `image` (RGBA), without an unconfirmed one under the aim. */
   async function decodeFrame(image) {
+    if (Math.min(image.width, image.height) < MIN_IMAGE_SIZE) {
+      return [];
+    }
     const quick = await runPass(runQuickPass, image, REQUIRED_VOTE_COUNT);
     if (quick.isConfirmed) {
       return quick.symbols;

@@ -1,10 +1,12 @@
 /**
  * A pass is one way to prepare a picture for ZXing. It resolves to symbols of the form
- * `{code, left, top, right, bottom, lineCount}`, where `lineCount` scan lines agreed on `code`.
+ * `{code, left, top, right, bottom, lineCount, hasErrorCorrection}`, where `lineCount` scan lines
+ * agreed on `code`.
  */
 import { readBarcodes } from 'zxing-wasm/reader';
+import { growAlongBars } from './barExtent.js';
 import { findBarsByExtrema, findBarsByThreshold, normalizeLine } from './bars.js';
-import { createLineGrid, estimateScanAngle, sampleLines } from './scanLines.js';
+import { averageLines, createLineGrid, estimateScanAngle, sampleLines } from './scanLines.js';
 
 const LINEAR_FORMATS = ['EAN13', 'EAN8', 'UPCA', 'UPCE', 'ITF', 'Code128', 'Code39'];
 const MATRIX_FORMATS = ['QRCode', 'DataMatrix'];
@@ -28,24 +30,34 @@ const MIN_ITF_LENGTH = 6;
 const PIXELS_PER_SAMPLE = 2;
 const BYTES_PER_PIXEL = 4;
 
-/** `mapPoint` takes a point of `image` to the coordinates of the camera frame. */
-async function readSymbols(image, options, mapPoint = point => point) {
+function getBoundingBox(points) {
+  const [xs, ys] = [points.map(({ x }) => x), points.map(({ y }) => y)];
+  return {
+    left: Math.min(...xs),
+    top: Math.min(...ys),
+    right: Math.max(...xs),
+    bottom: Math.max(...ys),
+  };
+}
+
+async function readSymbols(image, options) {
   const results = await readBarcodes(image, options);
   return results
     .filter(({ symbology, text }) => symbology !== 'ITF' || text.length >= MIN_ITF_LENGTH)
-    .map(({ text, position, symbology, lineCount }) => {
-      const corners = Object.values(position).map(mapPoint);
-      const [xs, ys] = [corners.map(({ x }) => x), corners.map(({ y }) => y)];
-      return {
-        code: text,
-        left: Math.min(...xs),
-        top: Math.min(...ys),
-        right: Math.max(...xs),
-        bottom: Math.max(...ys),
-        lineCount,
-        hasErrorCorrection: MATRIX_FORMATS.includes(symbology),
-      };
-    });
+    .map(({ text, position, symbology, lineCount }) => ({
+      code: text,
+      ...getBoundingBox(Object.values(position)),
+      lineCount,
+      hasErrorCorrection: MATRIX_FORMATS.includes(symbology),
+    }));
+}
+
+/** Takes a `symbol` of the redrawn picture back to the coordinates of the camera frame. */
+function locateInFrame(symbol, lines, grid) {
+  const [left, right] = [symbol.left, symbol.right].map(x => x / PIXELS_PER_SAMPLE);
+  const { top, bottom } = growAlongBars(lines, { ...symbol, left, right });
+  const corners = [left, right].flatMap(x => [grid.getPoint(x, top), grid.getPoint(x, bottom)]);
+  return { ...symbol, ...getBoundingBox(corners) };
 }
 
 /** Draws each list of bars as one row of black on white. */
@@ -66,11 +78,16 @@ function createRedrawPass({ step, sharpenAmount, minSwingRatio }) {
   const findBars = minSwingRatio
     ? levels => findBarsByExtrema(levels, minSwingRatio)
     : findBarsByThreshold;
-  return image => {
-    const grid = createLineGrid(image, estimateScanAngle(image), step);
-    const rows = sampleLines(image, grid).map(line => findBars(normalizeLine(line, sharpenAmount)));
-    const mapPoint = ({ x, y }) => grid.getPoint(x / PIXELS_PER_SAMPLE, y);
-    return readSymbols(drawRows(rows, grid.sampleCount), REDRAWN_OPTIONS, mapPoint);
+  return async image => {
+    const angle = estimateScanAngle(image);
+    if (angle === null) {
+      return [];
+    }
+    const grid = createLineGrid(image, angle, step);
+    const lines = sampleLines(image, grid);
+    const rows = averageLines(lines).map(line => findBars(normalizeLine(line, sharpenAmount)));
+    const symbols = await readSymbols(drawRows(rows, grid.sampleCount), REDRAWN_OPTIONS);
+    return symbols.map(symbol => locateInFrame(symbol, lines, grid));
   };
 }
 

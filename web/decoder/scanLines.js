@@ -1,5 +1,7 @@
 /** Samples a picture along lines that cross a linear barcode at a right angle, whatever its tilt. */
 
+const { floor, max, min } = Math;
+
 const BYTES_PER_PIXEL = 4;
 // Green carries most of the luminance and, on a Bayer sensor, most of the detail.
 const GREEN_OFFSET = 1;
@@ -8,14 +10,19 @@ const SUB_LINE_OFFSETS = [-0.25, 0.25];
 // About 500 modules at the scale that a pass is meant for, which is more than any label has.
 const MAX_SAMPLE_COUNT = 2560;
 const ORIENTATION_SAMPLE_COUNT = 8000;
+const MIN_COHERENCE = 0.1;
 
-/** Returns the dominant gradient direction (radians) in the middle of `image`: its structure tensor. */
+/**
+ * Returns the dominant gradient direction (radians) in the middle of `image`, from its structure
+ * tensor. Returns null if no direction dominates, which means that there are no bars.
+ */
 export function estimateScanAngle({ data, width, height }) {
   const getLevel = (x, y) => data[(y * width + x) * BYTES_PER_PIXEL + GREEN_OFFSET];
   const [marginX, marginY] = [Math.ceil(width / 4), Math.ceil(height / 4)];
   const stride = Math.ceil(Math.sqrt((width * height) / 4 / ORIENTATION_SAMPLE_COUNT));
   let cosineSum = 0;
   let sineSum = 0;
+  let energy = 0;
   for (let y = marginY; y < height - marginY; y += stride) {
     for (let x = marginX; x < width - marginX; x += stride) {
       // The Scharr operator, which stays isotropic for bars only a pixel or two wide.
@@ -25,17 +32,19 @@ export function estimateScanAngle({ data, width, height }) {
       const gradientY = 10 * (getLevel(x, y + 1) - getLevel(x, y - 1)) + 3 * (falling - rising);
       cosineSum += gradientX * gradientX - gradientY * gradientY;
       sineSum += 2 * gradientX * gradientY;
+      energy += gradientX * gradientX + gradientY * gradientY;
     }
   }
-  return Math.atan2(sineSum, cosineSum) / 2;
+  const coherence = Math.hypot(sineSum, cosineSum) / energy;
+  return coherence > MIN_COHERENCE ? Math.atan2(sineSum, cosineSum) / 2 : null;
 }
 
 /** Lays parallel lines at `angle` over `image`, with a sample every `step` pixels along each. */
 export function createLineGrid({ width, height }, angle, step) {
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
-  const length = Math.min(width / Math.abs(cosine), height / Math.abs(sine));
-  const spacing = Math.min(width, height) / LINE_COUNT;
-  const sampleCount = Math.min(Math.floor(length / step), MAX_SAMPLE_COUNT);
+  const length = min(width / Math.abs(cosine), height / Math.abs(sine));
+  const spacing = min(width, height) / LINE_COUNT;
+  const sampleCount = min(floor(length / step), MAX_SAMPLE_COUNT);
   return {
     sampleCount,
     stepX: step * cosine,
@@ -54,10 +63,10 @@ export function createLineGrid({ width, height }, angle, step) {
 
 /** Bilinear interpolation. A point outside `image` takes the level of the nearest edge. */
 function interpolateLevel({ data, width, height }, pointX, pointY) {
-  const x = Math.min(Math.max(pointX, 0), width - 1.001);
-  const y = Math.min(Math.max(pointY, 0), height - 1.001);
-  const column = Math.floor(x);
-  const row = Math.floor(y);
+  const x = min(max(pointX, 0), width - 1.001);
+  const y = min(max(pointY, 0), height - 1.001);
+  const column = floor(x);
+  const row = floor(y);
   const above = (row * width + column) * BYTES_PER_PIXEL + GREEN_OFFSET;
   const below = above + width * BYTES_PER_PIXEL;
   const upper = data[above] + (data[above + BYTES_PER_PIXEL] - data[above]) * (x - column);
@@ -77,9 +86,13 @@ function sampleLine(image, grid, lineIndex) {
   return levels;
 }
 
-/** Returns the levels along each line of `grid`, averaged with its neighbours to suppress noise. */
+/** Returns the grey levels along each line of `grid`. */
 export function sampleLines(image, grid) {
-  const lines = Array.from({ length: LINE_COUNT }, (_, index) => sampleLine(image, grid, index));
+  return Array.from({ length: LINE_COUNT }, (_, index) => sampleLine(image, grid, index));
+}
+
+/** Averages each line with its two neighbours, which suppresses noise and leaves the bars. */
+export function averageLines(lines) {
   return lines.map((line, lineIndex) => {
     const [above, below] = [lines[lineIndex - 1] ?? line, lines[lineIndex + 1] ?? line];
     const averaged = new Float32Array(line.length);

@@ -10,6 +10,7 @@ import { Icon } from '../Icon.jsx';
 import { Text } from '../Text.jsx';
 import { Touchable } from '../Touchable.jsx';
 import { ManualEntrySheet } from './ManualEntrySheet.jsx';
+import { PadGlow } from './PadGlow.jsx';
 import { PAD_MAX_FONT_SCALE, PadMessage } from './PadMessage.jsx';
 import { useIsRecent } from './useIsRecent.js';
 import { useVerdictFeedback } from './useVerdictFeedback.js';
@@ -40,7 +41,7 @@ function useTypingState(manualEntry) {
 
 /**
  * The one input for camera, keyboard scanner and typed codes. `onScan({code, source})` returns the
- * verdict to give feedback for, or nothing. `paused` stops only the camera.
+ * verdict to give feedback for, or nothing. `paused` closes only the camera.
  */
 export function ScanInput({ onScan, verdict, manualEntry = false, paused = false, style }) {
   const styles = useStyles();
@@ -72,6 +73,7 @@ export function ScanInput({ onScan, verdict, manualEntry = false, paused = false
   return (
     <View testID="scan-input" style={[styles.row, style]}>
       <View style={styles.pad}>
+        <PadGlow />
         {usesCamera ? (
           <Viewfinder
             isActive={isActive && !paused}

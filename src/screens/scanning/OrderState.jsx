@@ -5,7 +5,9 @@ import {
   TASK_STATUS_LABELS,
   TASK_TYPE_LABELS,
 } from '@shelfhand/domain/vocabulary.js';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import FileText from 'lucide-react-native/icons/file-text';
+import { Icon } from '../../components/Icon.jsx';
 import { RecordCard } from '../../components/RecordCard.jsx';
 import { Section } from '../../components/Section.jsx';
 import { TaskCard } from '../../components/TaskCard.jsx';
@@ -20,19 +22,14 @@ const ORDER_TYPES = {
     statusLabels: PURCHASE_ORDER_STATUS_LABELS,
   },
 };
-// Every other status of an order or task means that work is under way.
+// Every other status means that work is under way.
 const STATUS_TONES = {
   open: 'warning',
-  assigned: 'neutral',
   received: 'good',
   shipped: 'good',
   closed: 'neutral',
   cancelled: 'neutral',
 };
-
-function createBadge(status, labels) {
-  return { label: labels[status], tone: STATUS_TONES[status] ?? 'info' };
-}
 
 /** Shows the orders behind a tote, parcel or reference, with their unfinished tasks. */
 export function OrderState({ answer: { orders = [], tasks = [] } }) {
@@ -49,8 +46,10 @@ export function OrderState({ answer: { orders = [], tasks = [] } }) {
               key={task.id}
               type={task.type}
               title={`${TASK_TYPE_LABELS[task.type]} · ${task.ref}`}
-              subtitle={isSupervisor ? task.assigneeName : 'Tap to open'}
-              badge={createBadge(task.status, TASK_STATUS_LABELS)}
+              subtitle={[TASK_STATUS_LABELS[task.status], isSupervisor && task.assigneeName]
+                .filter(Boolean)
+                .join(' · ')}
+              trailing={<Icon icon={ChevronRight} size={20} color="muted" />}
               onPress={() => navigation.navigate(taskRoute, { taskId: task.id })}
             />
           ))}
@@ -65,7 +64,10 @@ export function OrderState({ answer: { orders = [], tasks = [] } }) {
               icon={FileText}
               title={order.ref}
               subtitle={order.partyName}
-              badge={createBadge(order.status, statusLabels)}
+              badge={{
+                label: statusLabels[order.status],
+                tone: STATUS_TONES[order.status] ?? 'info',
+              }}
               onPress={isSupervisor ? openOrder : undefined}
             />
           </Section>

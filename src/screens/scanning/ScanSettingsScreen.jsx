@@ -19,11 +19,11 @@ import { useSettings } from '../../hooks/useSettings.js';
 import { TestPad } from './TestPad.jsx';
 
 const SCAN_MODES = [
-  { value: 'camera', label: 'Camera', description: 'A paired scanner works too', icon: Camera },
+  { value: 'camera', label: 'Camera', description: 'A scanner works too', icon: Camera },
   {
     value: 'scanner',
     label: 'Scanner',
-    description: 'A ring or handheld; the camera stays off',
+    description: 'The camera stays off',
     icon: ScanBarcode,
   },
 ];

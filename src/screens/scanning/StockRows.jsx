@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatQuantity } from '@shelfhand/domain/quantities.js';
 import { ZONE_LABELS } from '@shelfhand/domain/vocabulary.js';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { Button } from '../../components/Button.jsx';
+import { Icon } from '../../components/Icon.jsx';
 import { LabelValue } from '../../components/LabelValue.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { RecordCard } from '../../components/RecordCard.jsx';
@@ -42,6 +44,7 @@ export function StockRows({ answer: { kind, id, stock, isTruncated }, onLookUp }
           key={getRowCode(row)}
           {...describeRow(row)}
           badge={row.frozen ? FROZEN_BADGE : undefined}
+          trailing={<Icon icon={ChevronRight} size={20} color="muted" />}
           onPress={() => onLookUp(getRowCode(row))}
         >
           {'qtyOnHand' in row && (
