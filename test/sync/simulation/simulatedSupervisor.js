@@ -74,7 +74,7 @@ export function createSimulatedSupervisor({ warehouse, operators, random, master
     if (startedTasks.length + assignedTasks.length < MAX_ACTIVE_TASKS) {
       await releaseWork().catch(ignoreRefusal);
     }
-    if (startedTasks.length > 0 && random.hasChance(0.12)) {
+    if (startedTasks.length > 0 && random.hasChance(0.25)) {
       await withdrawTask(random.pickOne(startedTasks)).catch(ignoreRefusal);
     }
     if (random.hasChance(0.4)) {

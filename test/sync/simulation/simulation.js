@@ -17,6 +17,7 @@ function isAffectedByCount({ freezes, lines }) {
 function createHistory() {
   const history = {
     actions: [],
+    screenFaults: [],
     rejectedIds: new Set(),
     disturbedTaskIds: new Set(),
     progressByTaskId: new Map(),
@@ -27,6 +28,10 @@ function createHistory() {
   return history;
 }
 
+async function hasConflict({ supervisor }) {
+  return (await supervisor.get('/discrepancies?type=conflict&limit=1')).data.length > 0;
+}
+
 async function takeOperatorTurn(operator) {
   for (let step = 0; step < STEPS_PER_TURN && (await operator.takeStep()); step += 1) {
     await yieldToEventLoop();
@@ -35,7 +40,7 @@ async function takeOperatorTurn(operator) {
 
 /**
  * Runs operators on the app's real store and queue against `server` until they have made
- * `actionCount` actions. `seed` fixes every choice; the timing of requests is left to chance.
+ * `actionCount` actions and met a conflict. `seed` fixes the choices, but not the timing of requests.
  */
 export async function runSimulation(server, { seed, actionCount }) {
   const warehouse = await createTestWarehouse(server);
@@ -56,7 +61,7 @@ export async function runSimulation(server, { seed, actionCount }) {
       ...context,
       random: createRandom(seed),
     });
-    while (history.actions.length < actionCount) {
+    while (history.actions.length < actionCount || !(await hasConflict(warehouse))) {
       await Promise.all([takeSupervisorTurn(), ...operators.map(takeOperatorTurn)]);
     }
     // Twice, since one phone's last batch can change a task that another phone holds.

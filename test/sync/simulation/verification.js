@@ -67,6 +67,7 @@ async function listPhoneFaults(operator) {
 export async function verifySimulation({ db, warehouseId, operators, history }) {
   const tasks = await loadTasks(db, warehouseId, [...history.progressByTaskId.keys()]);
   const faults = [
+    ...history.screenFaults,
     ...(await listActionFaults(db, history)),
     ...listTaskFaults(tasks, history),
     ...(await Promise.all(operators.map(listPhoneFaults))).flat(),
