@@ -1,3 +1,4 @@
+import { formatCount } from '@shelfhand/domain/messages.js';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Clock from 'lucide-react-native/icons/clock';
@@ -11,7 +12,6 @@ import {
   getEpochDay,
   parseTimeOfDay,
 } from '../utils/dates.js';
-import { formatCount } from '../utils/text.js';
 import { Button } from './Button.jsx';
 import { Chip } from './Chip.jsx';
 import { Field } from './Field.jsx';

@@ -2,13 +2,14 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
-import { createStyles, radius, shadows, sizes, spacing, useColors } from '../theme/index.js';
+import { createStyles, radius, shadows, sizes, useColors } from '../theme/index.js';
 import { Icon } from './Icon.jsx';
 import { TONE_ICONS } from './Notice.jsx';
 import { Text } from './Text.jsx';
 
 const CONFIRMATION_DURATION_MS = 3000;
 const PROBLEM_DURATION_MS = 6000;
+const TITLE_BAR_CLEARANCE = 60;
 
 let latestToast = null;
 
@@ -53,7 +54,7 @@ export function ToastHost() {
     <Toast
       config={toastConfig}
       type="message"
-      topOffset={insets.top + spacing.sm}
+      topOffset={insets.top + TITLE_BAR_CLEARANCE}
       swipeable={false}
     />
   );

@@ -6,7 +6,6 @@ const constantColors = {
   onHeaderGood: '#9BE3B5',
   goodSolid: '#11703B',
   badSolid: '#B42318',
-  warningSolid: '#8A4B00',
   onSolid: '#FFFFFF',
   viewfinder: '#161C24',
   viewfinderGlow: '#424D59',

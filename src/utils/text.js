@@ -1,8 +1,3 @@
-/** Formats `count` with its noun: "1 line", "3 lines". */
-export function formatCount(count, singular, plural = `${singular}s`) {
-  return `${count} ${count === 1 ? singular : plural}`;
-}
-
 /** Returns the capitalised first letters of the first and last words of `name`. */
 export function getInitials(name) {
   const letters = name

@@ -17,7 +17,7 @@ const COLOR_PAIRS = [
     combineColors([tone, 'text', 'muted'], [`${tone}Tint`]),
   ),
   ...combineColors(['onHeader', 'onHeaderMuted', 'onHeaderGood', 'accent'], ['header']),
-  ...combineColors(['onSolid'], ['goodSolid', 'badSolid', 'warningSolid', 'slate', 'slateDark']),
+  ...combineColors(['onSolid'], ['goodSolid', 'badSolid', 'slate', 'slateDark']),
   ...combineColors(['onPrimary'], ['primary', 'primaryGloss']),
   ['onAccent', 'accent'],
   ['onDisabled', 'disabled'],
