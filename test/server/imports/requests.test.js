@@ -89,6 +89,12 @@ test('each template imports, and changes nothing the second time', async () => {
   }
 });
 
+test('a file of several batches is saved in full', async () => {
+  const rows = Array.from({ length: 2500 }, (_, index) => `SKU-${index},Item`);
+  await importFile(supervisor, 'items', ['sku,name', ...rows]);
+  expect(await countRows(items)).toBe(2500);
+});
+
 test('a fault after the first batch saves nothing', async () => {
   const rows = Array.from({ length: 1500 }, (_, index) => `SKU-${index},Item`);
   const { status, body } = await requestImport(supervisor, 'items', ['sku,name', ...rows, rows[0]]);
