@@ -2,10 +2,9 @@ import { isOpenLine } from '@shelfhand/domain/flows/lines.js';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { Button } from '../../../components/Button.jsx';
+import { FlowButton } from '../frame/FlowButton.jsx';
 import { FlowFrame } from '../frame/FlowFrame.jsx';
 import { InstructionCard } from '../frame/InstructionCard.jsx';
-import { MainButton } from '../frame/MainButton.jsx';
 import { StepPills } from '../frame/StepPills.jsx';
 import { useFlow } from '../frame/useFlow.js';
 import { ActiveLineCard } from '../lines/ActiveLineCard.jsx';
@@ -47,13 +46,13 @@ function renderButtons(flow) {
   return (
     <>
       {canMoveOn && (
-        <Button
+        <FlowButton
           variant={isShelfCounted ? 'primary' : 'outline'}
           label="Next location"
           onPress={() => flow.performAction({ type: 'skip' })}
         />
       )}
-      <MainButton label="Submit" blocker={blocker} onPress={flow.finishTasks} />
+      <FlowButton label="Submit" blocker={blocker} onPress={flow.finishTasks} />
     </>
   );
 }

@@ -1,12 +1,14 @@
 import { FROZEN_MESSAGE } from '@shelfhand/domain/messages.js';
 import Snowflake from 'lucide-react-native/icons/snowflake';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { sizes, spacing, textVariants } from '../../../theme/index.js';
+import { ItemCodes } from './ItemCodes.jsx';
 import { useIsCompact } from './useIsCompact.js';
 
 const HORIZONTAL_INSET = 4 * spacing.lg;
@@ -32,36 +34,53 @@ function useFittedFont(text, variant) {
   return { fontSize, lineHeight: fontSize + 4 };
 }
 
-/**
- * The one thing to do now. `code` is a location or tote to find and `subject` any other text.
- * A `blocker` takes the place of `label`, since the instruction cannot be followed.
- */
-export function InstructionCard({ icon, label, code, subject, detail, blocker, children }) {
-  const isCompact = useIsCompact();
+const Instruction = memo(function Instruction({
+  icon,
+  label,
+  code,
+  item,
+  subject,
+  detail,
+  blocker,
+}) {
+  const text = code ?? item?.name ?? subject;
   const variant = code ? 'location' : 'instruction';
-  const font = useFittedFont(code ?? subject, variant);
+  const font = useFittedFont(text, variant);
   const blockerIcon = blocker === FROZEN_MESSAGE ? Snowflake : TriangleAlert;
   const labelColor = blocker ? 'bad' : 'muted';
   return (
-    <Card testID="instruction" style={isCompact ? styles.compactCard : styles.card}>
-      <View accessible aria-live="polite" style={styles.heading}>
-        <Row>
-          <Icon icon={blocker ? blockerIcon : icon} size={20} color={labelColor} />
-          <Text variant="strong" color={labelColor} style={styles.label}>
-            {blocker ?? label}
-          </Text>
-        </Row>
-        <Text
-          variant={variant}
-          color={blocker ? 'muted' : 'heading'}
-          numberOfLines={4}
-          maxFontSizeMultiplier={code ? 1 : 1.5}
-          style={font}
-        >
-          {code ?? subject}
+    <View accessible aria-live="polite" style={styles.heading}>
+      <Row>
+        <Icon icon={blocker ? blockerIcon : icon} size={20} color={labelColor} />
+        <Text variant="strong" color={labelColor} style={styles.label}>
+          {blocker ?? label}
         </Text>
-        {detail ? <Text variant="secondary">{detail}</Text> : null}
-      </View>
+      </Row>
+      <Text
+        variant={variant}
+        color={blocker ? 'muted' : 'heading'}
+        numberOfLines={4}
+        maxFontSizeMultiplier={code ? 1 : 1.5}
+        style={font}
+      >
+        {text}
+      </Text>
+      {(item || detail) && (
+        <Text variant="secondary">{item ? <ItemCodes item={item} /> : detail}</Text>
+      )}
+    </View>
+  );
+});
+
+/**
+ * The one thing to do now, about a location or tote `code`, an `item`, or any other `subject`.
+ * A `blocker` takes the place of `label`, since the instruction cannot be followed.
+ */
+export function InstructionCard({ children, ...instructionProps }) {
+  const isCompact = useIsCompact();
+  return (
+    <Card testID="instruction" style={isCompact ? styles.compactCard : styles.card}>
+      <Instruction {...instructionProps} />
       {children}
     </Card>
   );

@@ -1,7 +1,7 @@
 import { ChipGroup } from '../../../components/ChipGroup.jsx';
 import { Sheet } from '../../../components/Sheet.jsx';
 import { TextField } from '../../../components/TextField.jsx';
-import { MainButton } from './MainButton.jsx';
+import { FlowButton } from './FlowButton.jsx';
 import { findNoteFault } from './reasons.js';
 import { useTaskDraft } from './useTaskDraft.js';
 
@@ -33,7 +33,7 @@ export function ReasonSheet({
       title={title}
       onClose={flow.closeSheet}
       footer={
-        <MainButton
+        <FlowButton
           label={submitLabel}
           blocker={reason ? noteFault && 'Shorten the note' : 'Choose a reason'}
           onPress={submitAnswer}

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { Button } from '../../../components/Button.jsx';
+import { FlowButton } from './FlowButton.jsx';
 import { ListSheet } from './ListSheet.jsx';
 
 export const MAX_PREVIEW_ROWS = 8;
@@ -15,7 +15,7 @@ export function RowPreview({ flow, rows, allRows = rows, noun, renderRow }) {
         <Fragment key={row.id}>{renderRow(row)}</Fragment>
       ))}
       {rows.length > MAX_PREVIEW_ROWS && (
-        <Button
+        <FlowButton
           variant="outline"
           label={`Show all ${allRows.length} ${noun}`}
           onPress={() => flow.openSheet('rows')}

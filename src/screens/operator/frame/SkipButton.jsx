@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { Button } from '../../../components/Button.jsx';
+import { FlowButton } from './FlowButton.jsx';
 
 /** Skips the current line. With no other line open, the operator can only leave the task. */
 export function SkipButton({ flow }) {
@@ -7,12 +7,16 @@ export function SkipButton({ flow }) {
   const { line, nextLine, lineBlocker } = flow.prompt;
   const variant = lineBlocker ? 'primary' : 'outline';
   return nextLine ? (
-    <Button
+    <FlowButton
       variant={variant}
       label="Skip for now"
       onPress={() => flow.performAction({ type: 'skip', lineId: line.id })}
     />
   ) : (
-    <Button variant={variant} label="Do it later" onPress={() => navigation.navigate('MyTasks')} />
+    <FlowButton
+      variant={variant}
+      label="Do it later"
+      onPress={() => navigation.navigate('MyTasks')}
+    />
   );
 }

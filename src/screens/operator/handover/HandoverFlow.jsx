@@ -5,13 +5,12 @@ import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import Truck from 'lucide-react-native/icons/truck';
 import { useCallback } from 'react';
 import { v4 as createUuid } from 'uuid';
-import { Button } from '../../../components/Button.jsx';
 import { useDraft } from '../../../hooks/useDraft.js';
 import { useMyWork } from '../../../hooks/useMyWork.js';
 import { useTaskActions } from '../../../hooks/useTaskActions.js';
+import { FlowButton } from '../frame/FlowButton.jsx';
 import { FlowFrame } from '../frame/FlowFrame.jsx';
 import { InstructionCard } from '../frame/InstructionCard.jsx';
-import { MainButton } from '../frame/MainButton.jsx';
 import { RowPreview } from '../frame/RowPreview.jsx';
 import { StepPills } from '../frame/StepPills.jsx';
 import { useFlow } from '../frame/useFlow.js';
@@ -132,7 +131,7 @@ export function HandoverFlow({ task }) {
       viewfinder={courier ? 'fixed' : 'hidden'}
       onScan={submitParcelScan}
       buttons={
-        <MainButton
+        <FlowButton
           label={blocker ? 'Hand over' : `Hand over ${formatCount(countParcels(ready), 'parcel')}`}
           blocker={blocker}
           onPress={() => flow.openSheet('receiver')}
@@ -154,7 +153,7 @@ export function HandoverFlow({ task }) {
               />
             )}
           />
-          <Button
+          <FlowButton
             variant="outline"
             icon={Truck}
             label="Change courier"

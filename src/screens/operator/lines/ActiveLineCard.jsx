@@ -1,11 +1,11 @@
 import { formatQuantity } from '@shelfhand/domain/quantities.js';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
-import { Button } from '../../../components/Button.jsx';
 import { Card } from '../../../components/Card.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { radius, spacing } from '../../../theme/index.js';
+import { FlowButton } from '../frame/FlowButton.jsx';
 import { QuantityStepper } from '../quantity/QuantityStepper.jsx';
 import { getProgressBadge } from './lineBadges.js';
 
@@ -40,7 +40,7 @@ export function ActiveLineCard({ flow, question, targetLabel }) {
           style={styles.stepper}
         />
         {target && (
-          <Button
+          <FlowButton
             compact
             variant="outline"
             label={`All ${target}`}

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
 import { Text } from '../../../components/Text.jsx';
@@ -7,24 +8,24 @@ import { useIsCompact } from '../frame/useIsCompact.js';
 import { getLineLocation } from './lineLocation.js';
 import { LineRow } from './LineRow.jsx';
 
-function NextLineCard({ task, nextLine, onPress }) {
+const NextLineCard = memo(function NextLineCard({ location, item, openSheet }) {
   return (
-    <Card onPress={onPress} style={styles.card}>
-      <Text variant="secondary">{nextLine ? 'Next' : 'Last line'}</Text>
-      <Text variant="secondary" numberOfLines={1} style={styles.nextLine}>
-        {nextLine && (
-          <>
-            <Text variant="strong">{getLineLocation(task, nextLine).code}</Text>
-            {`  ${task.items[nextLine.itemId].name}`}
-          </>
-        )}
+    <Card onPress={() => openSheet('route')} style={styles.card}>
+      <Text variant="secondary">{item ? 'Next' : 'Last line'}</Text>
+      {item && (
+        <Text variant="strong" numberOfLines={1} style={styles.code}>
+          {location.code}
+        </Text>
+      )}
+      <Text variant="secondary" numberOfLines={1} style={styles.name}>
+        {item?.name}
       </Text>
       <Text variant="strong" color="info">
         All lines
       </Text>
     </Card>
   );
-}
+});
 
 /**
  * Where a pick or put-away goes next, and the sheet of all its lines. A compact window has no
@@ -32,14 +33,15 @@ function NextLineCard({ task, nextLine, onPress }) {
  */
 export function RouteOverview({ flow, sheetHeader, ...rowProps }) {
   const { task, prompt } = flow;
+  const { nextLine } = prompt;
   const isCompact = useIsCompact();
   return (
     <>
       {!isCompact && (
         <NextLineCard
-          task={task}
-          nextLine={prompt.nextLine}
-          onPress={() => flow.openSheet('route')}
+          location={nextLine && getLineLocation(task, nextLine)}
+          item={task.items[nextLine?.itemId]}
+          openSheet={flow.openSheet}
         />
       )}
       {flow.sheet?.type === 'route' && (
@@ -59,5 +61,6 @@ export function RouteOverview({ flow, sheetHeader, ...rowProps }) {
 
 const styles = StyleSheet.create({
   card: { minHeight: sizes.flowTouch, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  nextLine: { flex: 1 },
+  code: { flexShrink: 1 },
+  name: { flex: 1 },
 });

@@ -1,10 +1,9 @@
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Weight from 'lucide-react-native/icons/weight';
-import { Button } from '../../../components/Button.jsx';
+import { FlowButton } from '../frame/FlowButton.jsx';
 import { FlowFrame } from '../frame/FlowFrame.jsx';
 import { InstructionCard } from '../frame/InstructionCard.jsx';
-import { MainButton } from '../frame/MainButton.jsx';
 import { StepPills } from '../frame/StepPills.jsx';
 import { useFlow } from '../frame/useFlow.js';
 import { useTaskDraft } from '../frame/useTaskDraft.js';
@@ -88,13 +87,13 @@ export function PackFlow({ task }) {
       onScan={labelIndex === null ? flow.submitScan : submitLabelScan}
       buttons={
         labelIndex === null ? (
-          <MainButton
+          <FlowButton
             label="Pack"
             blocker={finishBlocker ?? weightBlocker}
             onPress={() => flow.finishTasks({ parcels })}
           />
         ) : (
-          <Button variant="outline" label="Cancel" onPress={() => setLabelIndex(null)} />
+          <FlowButton variant="outline" label="Cancel" onPress={() => setLabelIndex(null)} />
         )
       }
     >

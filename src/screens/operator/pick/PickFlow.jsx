@@ -4,14 +4,12 @@ import { SUGGESTED_REASONS } from '@shelfhand/domain/vocabulary.js';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { Button } from '../../../components/Button.jsx';
 import { ProgressBar } from '../../../components/ProgressBar.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
+import { FlowButton } from '../frame/FlowButton.jsx';
 import { FlowFrame } from '../frame/FlowFrame.jsx';
 import { InstructionCard } from '../frame/InstructionCard.jsx';
-import { ItemCodes } from '../frame/ItemCodes.jsx';
-import { MainButton } from '../frame/MainButton.jsx';
 import { QuantityRow } from '../frame/QuantityRow.jsx';
 import { ShortSheet } from '../frame/ShortSheet.jsx';
 import { SkipButton } from '../frame/SkipButton.jsx';
@@ -84,8 +82,7 @@ function PickInstruction({ flow }) {
     <InstructionCard
       icon={ScanBarcode}
       label={step === 'item' ? 'Scan the item' : 'Scan or count the rest'}
-      subject={item.name}
-      detail={<ItemCodes item={item} />}
+      item={item}
       blocker={lineBlocker}
     >
       <PickedQuantity flow={flow} />
@@ -96,17 +93,17 @@ function PickInstruction({ flow }) {
 function renderButtons(flow) {
   const { step, line, item, lineBlocker, finishBlocker } = flow.prompt;
   if (step === 'finish') {
-    return <MainButton label="Finish" blocker={finishBlocker} onPress={flow.finishTasks} />;
+    return <FlowButton label="Finish" blocker={finishBlocker} onPress={flow.finishTasks} />;
   }
   return (
     <>
-      <Button
+      <FlowButton
         variant="outline"
         label="Short pick"
         onPress={() => flow.openSheet('short', { lineId: line.id })}
       />
       {step === 'quantity' && !lineBlocker ? (
-        <Button
+        <FlowButton
           label={`All ${formatAmount(line.qtyTarget, item)}`}
           onPress={() => flow.setQuantity(line.id, line.qtyTarget)}
         />

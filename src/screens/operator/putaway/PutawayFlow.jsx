@@ -3,12 +3,10 @@ import { SUGGESTED_REASONS } from '@shelfhand/domain/vocabulary.js';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
-import { Button } from '../../../components/Button.jsx';
 import { Text } from '../../../components/Text.jsx';
+import { FlowButton } from '../frame/FlowButton.jsx';
 import { FlowFrame } from '../frame/FlowFrame.jsx';
 import { InstructionCard } from '../frame/InstructionCard.jsx';
-import { ItemCodes } from '../frame/ItemCodes.jsx';
-import { MainButton } from '../frame/MainButton.jsx';
 import { QuantityRow } from '../frame/QuantityRow.jsx';
 import { ShortSheet } from '../frame/ShortSheet.jsx';
 import { SkipButton } from '../frame/SkipButton.jsx';
@@ -39,13 +37,7 @@ function PutawayInstruction({ flow }) {
   if (step === 'item') {
     const staging = flow.task.locations[line.fromLocationId];
     return (
-      <InstructionCard
-        icon={ScanBarcode}
-        label="Scan the item"
-        subject={item.name}
-        detail={<ItemCodes item={item} />}
-        blocker={lineBlocker}
-      >
+      <InstructionCard icon={ScanBarcode} label="Scan the item" item={item} blocker={lineBlocker}>
         <QuantityRow
           title={`To ${location.code}`}
           subtitle={`From ${staging.code}`}
@@ -81,11 +73,11 @@ function PutawayInstruction({ flow }) {
 function renderButtons(flow) {
   const { line, finishBlocker } = flow.prompt;
   if (!line) {
-    return <MainButton label="Finish" blocker={finishBlocker} onPress={flow.finishTasks} />;
+    return <FlowButton label="Finish" blocker={finishBlocker} onPress={flow.finishTasks} />;
   }
   return (
     <>
-      <Button
+      <FlowButton
         variant="outline"
         label="Missing"
         onPress={() => flow.openSheet('short', { lineId: line.id })}

@@ -2,16 +2,18 @@ import { MAX_QUANTITY } from '@shelfhand/domain/limits.js';
 import { addQuantities, formatQuantity, subtractQuantities } from '@shelfhand/domain/quantities.js';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../../../components/Icon.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { createStyles, radius, sizes } from '../../../theme/index.js';
+import { useStableCallback } from '../frame/useStableCallback.js';
 
 const MAX_LARGE_CHARACTERS = 4;
 const MAX_FONT_SCALE = 1.3;
 
-function StepButton({ icon, label, color, disabled, onPress, style }) {
+const StepButton = memo(function StepButton({ icon, label, color, disabled, onPress, style }) {
   const styles = useStyles();
   return (
     <Touchable
@@ -23,7 +25,7 @@ function StepButton({ icon, label, color, disabled, onPress, style }) {
       <Icon icon={icon} size={26} color={color} style={disabled && styles.disabled} />
     </Touchable>
   );
-}
+});
 
 /** Minus, value and plus. It turns slate once filled, and the value opens the keypad. */
 export function QuantityStepper({
@@ -41,6 +43,8 @@ export function QuantityStepper({
   const buttonStyle = isFilled && styles.filledButton;
   const text = formatQuantity(value);
   const lowerValue = Math.max(0, subtractQuantities(value, 1));
+  const decreaseValue = useStableCallback(() => onChange(lowerValue));
+  const increaseValue = useStableCallback(() => onChange(Math.min(max, addQuantities(value, 1))));
   return (
     <View style={[styles.stepper, isFilled && styles.filled, style]}>
       <StepButton
@@ -48,7 +52,7 @@ export function QuantityStepper({
         label="One less"
         color={color}
         disabled={!isFilled || lowerValue < min}
-        onPress={() => onChange(lowerValue)}
+        onPress={decreaseValue}
         style={buttonStyle}
       />
       <Touchable
@@ -78,7 +82,7 @@ export function QuantityStepper({
         label="One more"
         color={color}
         disabled={value >= max}
-        onPress={() => onChange(Math.min(max, addQuantities(value, 1)))}
+        onPress={increaseValue}
         style={buttonStyle}
       />
     </View>

@@ -1,9 +1,9 @@
 import { listVariances } from '@shelfhand/domain/flows/receive.js';
 import { formatCount } from '@shelfhand/domain/messages.js';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { FlowButton } from '../frame/FlowButton.jsx';
 import { FlowFrame } from '../frame/FlowFrame.jsx';
 import { InstructionCard } from '../frame/InstructionCard.jsx';
-import { MainButton } from '../frame/MainButton.jsx';
 import { useFlow } from '../frame/useFlow.js';
 import { ActiveLineCard } from '../lines/ActiveLineCard.jsx';
 import { OtherLines } from '../lines/OtherLines.jsx';
@@ -30,7 +30,7 @@ export function ReceiveFlow({ task }) {
           <InstructionCard icon={ScanBarcode} label="From the delivery" subject="Scan any item" />
         )
       }
-      buttons={<MainButton label="Finish" blocker={finishBlocker} onPress={finishReceipt} />}
+      buttons={<FlowButton label="Finish" blocker={finishBlocker} onPress={finishReceipt} />}
     >
       {line && <ActiveLineCard flow={flow} targetLabel="expected" />}
       <OtherLines flow={flow} activeLine={line} onOpenKeypad={flow.openKeypad} />

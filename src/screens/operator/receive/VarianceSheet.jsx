@@ -11,8 +11,8 @@ import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { TextField } from '../../../components/TextField.jsx';
 import { spacing } from '../../../theme/index.js';
+import { FlowButton } from '../frame/FlowButton.jsx';
 import { ListSheet } from '../frame/ListSheet.jsx';
-import { MainButton } from '../frame/MainButton.jsx';
 import { createReasonOptions, findNoteFault, formatReason } from '../frame/reasons.js';
 import { useTaskDraft } from '../frame/useTaskDraft.js';
 
@@ -120,7 +120,7 @@ export function VarianceSheet({ flow }) {
         />
       }
       buttons={
-        <MainButton
+        <FlowButton
           label="Finish receipt"
           blocker={
             missingCount > 0

@@ -1,8 +1,8 @@
 // A summary is {title, message, figures: [{label, value, color?}]}.
+import { getPrompt } from '@shelfhand/domain/flows/prompt.js';
 import { listVariances } from '@shelfhand/domain/flows/receive.js';
 import { formatCount } from '@shelfhand/domain/messages.js';
 import { formatQuantity, sumQuantities } from '@shelfhand/domain/quantities.js';
-import { getPrompt } from '@shelfhand/domain/flows/prompt.js';
 
 function countLines(task, status) {
   return task.lines.filter(line => line.status === status).length;
