@@ -59,105 +59,88 @@ function getStockSortKeys({ itemId, locationId }) {
   return [[locationId ? items.sku : stock.id, 'asc']];
 }
 
-export async function listStock(db, actor, query) {
-  const searchCondition = await matchItemOrLocation(db, actor, stock, query.q);
-  return fetchPage(query, getStockSortKeys(query), page =>
-    db
-      .select({
-        id: stock.id,
-        ...ITEM_AND_LOCATION_FIELDS,
-        zone: locations.zone,
-        qtyOnHand: stock.qtyOnHand,
-        qtyReserved: stock.qtyReserved,
-        qtyAvailable: selectAvailableQuantity(),
-        frozen: selectIsFrozen(),
-        updatedAt: stock.updatedAt,
-        cursor: page.cursor,
-      })
-      .from(stock)
-      .innerJoin(items, eq(items.id, stock.itemId))
-      .innerJoin(locations, eq(locations.id, stock.locationId))
-      .where(
-        and(
-          eq(stock.warehouseId, actor.warehouseId),
-          matchFilter(stock.itemId, query.itemId),
-          matchFilter(stock.locationId, query.locationId),
-          query.inStockOnly ? gt(stock.qtyOnHand, 0) : undefined,
-          searchCondition,
-          page.condition,
-        ),
-      ),
+/** Pages `table`, whose rows each have an item and a location, within the scope in `query`. */
+async function fetchScopedPage(db, actor, query, options) {
+  const { table, locationId = table.locationId, fields, sortKeys, condition } = options;
+  const searchCondition = await matchItemOrLocation(
+    db,
+    actor,
+    { itemId: table.itemId, locationId },
+    query.q,
   );
+  const scopeCondition = and(
+    matchFilter(table.itemId, query.itemId),
+    matchFilter(locationId, query.locationId),
+  );
+  return fetchPage(query, sortKeys, page => {
+    const select = db
+      .select({ id: table.id, ...ITEM_AND_LOCATION_FIELDS, ...fields, cursor: page.cursor })
+      .from(table)
+      .innerJoin(items, eq(items.id, table.itemId))
+      .innerJoin(locations, eq(locations.id, locationId))
+      .where(and(condition, scopeCondition, searchCondition, page.condition))
+      .$dynamic();
+    return table.taskId ? select.leftJoin(tasks, eq(tasks.id, table.taskId)) : select;
+  });
 }
 
-export async function listMovements(db, actor, query) {
-  const searchCondition = await matchItemOrLocation(db, actor, movements, query.q);
-  return fetchPage(query, [[movements.id, 'desc']], page =>
-    db
-      .select({
-        id: movements.id,
-        ...ITEM_AND_LOCATION_FIELDS,
-        qty: movements.qty,
-        reason: movements.reason,
-        taskId: movements.taskId,
-        taskType: tasks.type,
-        ref: tasks.ref,
-        userId: movements.userId,
-        userName: selectMemberName(actor.warehouseId, movements.userId),
-        at: movements.createdAt,
-        cursor: page.cursor,
-      })
-      .from(movements)
-      .innerJoin(items, eq(items.id, movements.itemId))
-      .innerJoin(locations, eq(locations.id, movements.locationId))
-      .leftJoin(tasks, eq(tasks.id, movements.taskId))
-      .where(
-        and(
-          eq(movements.warehouseId, actor.warehouseId),
-          matchFilter(movements.itemId, query.itemId),
-          matchFilter(movements.locationId, query.locationId),
-          searchCondition,
-          page.condition,
-        ),
-      ),
-  );
+export function listStock(db, actor, query) {
+  return fetchScopedPage(db, actor, query, {
+    table: stock,
+    fields: {
+      zone: locations.zone,
+      qtyOnHand: stock.qtyOnHand,
+      qtyReserved: stock.qtyReserved,
+      qtyAvailable: selectAvailableQuantity(),
+      frozen: selectIsFrozen(),
+      updatedAt: stock.updatedAt,
+    },
+    condition: and(
+      eq(stock.warehouseId, actor.warehouseId),
+      query.inStockOnly ? gt(stock.qtyOnHand, 0) : undefined,
+    ),
+    sortKeys: getStockSortKeys(query),
+  });
+}
+
+export function listMovements(db, actor, query) {
+  return fetchScopedPage(db, actor, query, {
+    table: movements,
+    fields: {
+      qty: movements.qty,
+      reason: movements.reason,
+      taskId: movements.taskId,
+      taskType: tasks.type,
+      ref: tasks.ref,
+      userId: movements.userId,
+      userName: selectMemberName(actor.warehouseId, movements.userId),
+      at: movements.createdAt,
+    },
+    condition: eq(movements.warehouseId, actor.warehouseId),
+    sortKeys: [[movements.id, 'desc']],
+  });
 }
 
 /** Lists the open pick lines whose remaining quantities add up to `qtyReserved`. */
 export function listReservations(db, actor, query) {
-  const sortKeys = [tasks.priority, tasks.createdAt, tasks.id, taskLines.id].map(column => [
-    column,
-    'asc',
-  ]);
-  return fetchPage(query, sortKeys, page =>
-    db
-      .select({
-        id: taskLines.id,
-        ...ITEM_AND_LOCATION_FIELDS,
-        qty: sql`${taskLines.qtyTarget} - ${taskLines.qtyDone}`.mapWith(Number),
-        taskId: tasks.id,
-        ref: tasks.ref,
-        partyName: tasks.partyName,
-        assigneeName: selectMemberName(actor.warehouseId, tasks.assigneeId),
-        cursor: page.cursor,
-      })
-      .from(tasks)
-      .innerJoin(taskLines, eq(taskLines.taskId, tasks.id))
-      .innerJoin(items, eq(items.id, taskLines.itemId))
-      .innerJoin(locations, eq(locations.id, taskLines.fromLocationId))
-      .where(
-        and(
-          eq(tasks.warehouseId, actor.warehouseId),
-          inArray(tasks.status, ACTIVE_TASK_STATUSES),
-          eq(tasks.type, 'pick'),
-          eq(taskLines.status, 'open'),
-          gt(taskLines.qtyTarget, taskLines.qtyDone),
-          matchFilter(taskLines.itemId, query.itemId),
-          matchFilter(taskLines.fromLocationId, query.locationId),
-          page.condition,
-        ),
-      ),
-  );
+  return fetchScopedPage(db, actor, query, {
+    table: taskLines,
+    locationId: taskLines.fromLocationId,
+    fields: {
+      qty: sql`${taskLines.qtyTarget} - ${taskLines.qtyDone}`.mapWith(Number),
+      taskId: tasks.id,
+      ref: tasks.ref,
+      partyName: tasks.partyName,
+      assigneeName: selectMemberName(actor.warehouseId, tasks.assigneeId),
+    },
+    condition: and(
+      eq(tasks.warehouseId, actor.warehouseId),
+      inArray(tasks.status, ACTIVE_TASK_STATUSES),
+      eq(tasks.type, 'pick'),
+      eq(taskLines.status, 'open'),
+    ),
+    sortKeys: [tasks.priority, tasks.createdAt, tasks.id, taskLines.id].map(key => [key, 'asc']),
+  });
 }
 
 /** A freeze of a whole location counts for an item only if the item has a stock row there. */

@@ -66,7 +66,7 @@ export function MasterDataScreen({ navigation, route }) {
       placeholder={
         checkedIds
           ? `Tick the ${kind.name} that need a label.`
-          : `Choose one of the ${kind.name} to see and edit it.`
+          : `The ${kind.noun} that you choose opens here.`
       }
     >
       <Tabs options={TAB_OPTIONS} value={kind.name} onChange={selectTab} />
