@@ -8,7 +8,7 @@ import { ensureDatabase, getDefaultDatabaseUrl } from './database.js';
 import { DEMO_USERS } from './demo/people.js';
 import { hasDemoWarehouse, seedDemoWarehouse } from './demo/seed.js';
 import { startMailCatcher } from './mailCatcher.js';
-import { createViteServer } from './viteServer.js';
+import { createViteMiddleware } from './viteServer.js';
 
 const DEFAULT_PORT = 3000;
 
@@ -70,8 +70,8 @@ async function runDevServer() {
     ? requestedSettings.publicUrl
     : `http://localhost:${port}`;
   const settings = { ...requestedSettings, port, publicUrl };
-  const vite = await createViteServer({ httpServer, publicUrl, inbox: mailCatcher.inbox });
-  const server = await startServer({ settings, httpServer, webApp: vite.middlewares });
+  const webApp = await createViteMiddleware({ httpServer, publicUrl, inbox: mailCatcher.inbox });
+  const server = await startServer({ settings, httpServer, webApp });
 
   if (!(await hasDemoWarehouse(server.db))) {
     console.log('Stocking the demo warehouse…');

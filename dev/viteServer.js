@@ -3,8 +3,17 @@ import { createServer } from 'vite';
 
 const resolvePath = path => fileURLToPath(new URL(path, import.meta.url));
 
+/** Vite would answer /app with a 404, where the production server redirects to /app/. */
+function redirectToApp(request, response, next) {
+  if (request.url === '/app') {
+    response.writeHead(302, { Location: '/app/' }).end();
+  } else {
+    next();
+  }
+}
+
 /** Serves the panel at / and the app's dev entry point at /app/, with the app's own Vite config. */
-export async function createViteServer({ httpServer, publicUrl, inbox }) {
+export async function createViteMiddleware({ httpServer, publicUrl, inbox }) {
   const vite = await createServer({
     configFile: resolvePath('../vite.config.js'),
     root: resolvePath('.'),
@@ -23,5 +32,5 @@ export async function createViteServer({ httpServer, publicUrl, inbox }) {
     },
   });
   inbox.on('mail', mail => vite.ws.send('shelfhand:mail', mail));
-  return vite;
+  return [redirectToApp, vite.middlewares];
 }
