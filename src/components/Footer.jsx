@@ -27,7 +27,7 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.card,
     borderTopLeftRadius: radius.lg,
     borderTopRightRadius: radius.lg,
-    boxShadow: shadows.bar,
+    boxShadow: `0 -1px 0 ${colors.line}, ${shadows.bar}`,
   },
   content: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

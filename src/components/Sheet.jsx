@@ -148,8 +148,9 @@ const useStyles = createStyles(colors => ({
   footer: {
     gap: spacing.md,
     paddingHorizontal: spacing.lg,
-    paddingTop: spacing.sm,
-    paddingBottom: spacing.lg,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.line,
   },
   fill: { flex: 1 },
   shrink: { flexShrink: 1 },

@@ -43,7 +43,11 @@ export function TabBar({ tabs, selectedName, onSelect, onScan }) {
 }
 
 const useStyles = createStyles(colors => ({
-  bar: { alignItems: 'center', backgroundColor: colors.card, boxShadow: shadows.bar },
+  bar: {
+    alignItems: 'center',
+    backgroundColor: colors.card,
+    boxShadow: `0 -1px 0 ${colors.line}, ${shadows.bar}`,
+  },
   tabs: { width: '100%', maxWidth: sizes.column, flexDirection: 'row' },
   tabsAroundScanButton: { gap: SCAN_BUTTON_SIZE + spacing.md },
   tab: {
