@@ -360,6 +360,7 @@ CREATE TABLE "tasks" (
 	"cursor" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"details" jsonb DEFAULT '{}'::jsonb NOT NULL,
 	"last_action_uuid" uuid,
+	"revision" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"awaits_replacement" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone DEFAULT clock_timestamp() NOT NULL,
 	"started_at" timestamp (3) with time zone,

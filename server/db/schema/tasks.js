@@ -59,6 +59,8 @@ export const tasks = pgTable(
     cursor: jsonb().notNull().default({}),
     details: jsonb().notNull().default({}),
     lastActionUuid: uuid(),
+    // New on every write. Random, so that a write that is rolled back never shares one.
+    revision: uuid().notNull().defaultRandom(),
     // True on a cancelled task whose remaining work is offered under New task.
     awaitsReplacement: boolean().notNull().default(false),
     createdAt: defineCreatedAt(),
