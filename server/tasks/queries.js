@@ -102,7 +102,7 @@ async function attachLines(db, taskRows) {
 }
 
 /** A submitted figure would give a recount away, and once approved it is the stock level. */
-function hideSubmittedFigures(task) {
+export function hideSubmittedFigures(task) {
   const isSubmittedCount = task.type === 'count' && task.finishedAt !== null;
   return isSubmittedCount
     ? { ...task, lines: task.lines.map(line => ({ ...line, qtyDone: null })) }

@@ -122,7 +122,8 @@ test('a recount goes to another operator and keeps the earlier round in view', a
   const { supervisor, bowl, bowlShelf } = warehouse;
   const colleague = await warehouse.addUser('operator', { displayName: 'Zoe Park' });
   const count = await countBowls(warehouse, 7);
-  await openCountPage(page, warehouse, count);
+  await signInToTab(page, warehouse, 'Board');
+  await getCard(page, `Count · ${count.ref}`).click();
 
   await pressButton(page, 'Recount');
   await chooseAssignee(page, 'Zoe Park');

@@ -1,4 +1,5 @@
 import { createItem, createSalesOrder } from '../../support/scenarios.js';
+import { WIDE_VIEWPORT } from '../support/viewports.js';
 import {
   chooseOption,
   expect,
@@ -59,6 +60,19 @@ test('scans add up on one line of a purchase order, by pack size', async ({ page
   await pressButton(page, 'Save order');
 
   await expect(getLine(page, 'Tea towel')).toContainText('Expected13');
+});
+
+test('in a wide window a saved order opens beside the list', async ({ page, warehouse }) => {
+  await page.setViewportSize(WIDE_VIEWPORT);
+  await page.emulateMedia({ colorScheme: 'dark' });
+  await startSalesOrder(page, warehouse);
+  await addItem(page, 'Cereal bowl');
+
+  await pressButton(page, 'Save order');
+
+  await expect(getCard(page, 'SO-1')).toBeVisible();
+  await expect(getLine(page, 'Cereal bowl')).toContainText('Ordered1');
+  await expectAccessible(page);
 });
 
 test('a scanned location adds no line', async ({ page, warehouse }) => {

@@ -1,6 +1,6 @@
 import { formatCount } from '@shelfhand/domain/messages.js';
 import { TASK_TYPE_LABELS, TASK_TYPES } from '@shelfhand/domain/vocabulary.js';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Circle, Svg } from 'react-native-svg';
 import { Card } from '../../../components/Card.jsx';
 import { Row } from '../../../components/Row.jsx';
@@ -8,6 +8,7 @@ import { Stack } from '../../../components/Stack.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { createStyles, radius, spacing, useColors } from '../../../theme/index.js';
 
+const BAR_LABEL_WIDTH = 72;
 const RING_SIZE = 88;
 const RING_WIDTH = 10;
 const RING_RADIUS = (RING_SIZE - RING_WIDTH) / 2;
@@ -21,6 +22,7 @@ export function countFinishedTasks(summary) {
 export function FinishedWorkChart({ summary }) {
   const styles = useStyles();
   const colors = useColors();
+  const labelStyle = { width: BAR_LABEL_WIDTH * useWindowDimensions().fontScale };
   const largestCount = Math.max(1, ...Object.values(summary.finishedToday));
   return (
     <Card style={styles.chart}>
@@ -42,7 +44,7 @@ export function FinishedWorkChart({ summary }) {
             role="img"
             aria-label={`${TASK_TYPE_LABELS[type]}: ${taskCount}`}
           >
-            <Text variant="secondary" style={styles.barLabel}>
+            <Text variant="secondary" style={labelStyle}>
               {TASK_TYPE_LABELS[type]}
             </Text>
             <View style={styles.track}>
@@ -119,7 +121,6 @@ export function RightFirstTimeCard({ scans }) {
 
 const useStyles = createStyles(colors => ({
   chart: { gap: spacing.sm },
-  barLabel: { width: '25%', maxWidth: 120 },
   track: { flex: 1, height: 12, borderRadius: radius.pill, backgroundColor: colors.neutralTint },
   bar: { height: '100%', borderRadius: radius.pill },
   barValue: { minWidth: 32 },

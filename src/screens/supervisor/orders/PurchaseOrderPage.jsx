@@ -1,5 +1,6 @@
 import { formatCount } from '@shelfhand/domain/messages.js';
 import { formatQuantity, subtractQuantities } from '@shelfhand/domain/quantities.js';
+import Ban from 'lucide-react-native/icons/ban';
 import { useState } from 'react';
 import { Button } from '../../../components/Button.jsx';
 import { Footer } from '../../../components/Footer.jsx';
@@ -52,6 +53,7 @@ function PurchaseOrderView({ resource, tasks }) {
   const order = resource.data;
   const path = `/purchase-orders/${order.id}`;
   const shortLineCount = countShortLines(order);
+  const completedCount = countCompletedStages(order, tasks.rows);
   const canRelease = order.status === 'open' || shortLineCount > 0;
   const footer = (order.status === 'open' || order.status === 'received') && (
     <Footer>
@@ -74,11 +76,17 @@ function PurchaseOrderView({ resource, tasks }) {
         renderLine={line => <PurchaseLineCard order={order} line={line} />}
         footer={footer}
       >
-        <StageTracker
-          taskTypes={STAGES}
-          completedCount={countCompletedStages(order, tasks.rows)}
-          isUnderWay={tasks.rows.some(isActiveTask)}
-        />
+        {order.status === 'closed' && completedCount === 0 ? (
+          <Notice tone="neutral" icon={Ban}>
+            This order was closed with nothing received.
+          </Notice>
+        ) : (
+          <StageTracker
+            taskTypes={STAGES}
+            completedCount={completedCount}
+            isUnderWay={tasks.rows.some(isActiveTask)}
+          />
+        )}
         {shortLineCount > 0 && (
           <Notice tone="warning" title={`${formatCount(shortLineCount, 'line')} came short`}>
             Release the balance when the rest arrives, or close the order.
