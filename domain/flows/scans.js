@@ -30,7 +30,7 @@ function listOrderCodes({ sourceId, ref: orderRef, details }) {
   return [...totes, ...parcels].map(entry => ({ code: entry.code, entry }));
 }
 
-function findTaskCode(task, key) {
+export function findTaskCode(task, key) {
   const { items, locations, details } = task;
   return (
     getCodeIndex(items, () => Object.values(items).flatMap(listItemCodes)).get(key) ??

@@ -5,6 +5,10 @@ export function toErrorAnswer(httpError) {
   return { status: httpError.status, body: httpError.toBody() };
 }
 
+export function isAnsweredWithTask(action) {
+  return action.type === 'start' || action.type === 'finish';
+}
+
 export function buildAnswer(action, { task, verdict }, isConflict) {
   const { result, message, lineId } = verdict;
   if (isConflict) {
@@ -13,6 +17,5 @@ export function buildAnswer(action, { task, verdict }, isConflict) {
   if (result !== 'ok' && action.type !== 'scan') {
     return toErrorAnswer(createRuleError(message));
   }
-  const returnsTask = action.type === 'start' || action.type === 'finish';
-  return { status: 200, body: returnsTask ? task : { result, message, lineId } };
+  return { status: 200, body: isAnsweredWithTask(action) ? task : { result, message, lineId } };
 }

@@ -13,6 +13,7 @@ import { setReusableTote } from '../orders/totes.js';
 import { recordMovements } from '../stock/ledger.js';
 import { completeTask } from '../tasks/completion.js';
 import { saveTask } from '../tasks/storage.js';
+import { cacheContent } from './contentCache.js';
 import { logSteps } from './log.js';
 
 function listMovements(task, steps) {
@@ -85,12 +86,13 @@ export async function writeSegment(db, actor, storedTask, result) {
     return;
   }
   // These go out together on the pipelined client. A plain scan needs nothing after them.
-  await Promise.all([
-    logSteps(db, actor, task.id, steps),
+  const [revision] = await Promise.all([
     saveTask(db, storedTask, task),
+    logSteps(db, actor, task.id, steps),
     addPickedQuantities(db, listPickedQuantities(storedTask, task)),
     recordMovements(db, actor, listMovements(task, steps)),
   ]);
+  cacheContent(task, revision);
   const hasNewDiscrepancies = await writeDiscrepancies(db, actor, task, steps);
   await updateSource(db, actor, storedTask, result);
 

@@ -1,15 +1,11 @@
 // Chooses where goods go: the staging location, and a shelf for each item of a put-away.
 import { ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
-import { and, eq, gt, inArray, ne, not, sql } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, ne, not, notExists, sql } from 'drizzle-orm';
 import { lockName } from '../db/locks.js';
 import { locations, stock, taskLines, tasks } from '../db/schema/index.js';
 import { matchAny } from '../db/statements.js';
 import { createRuleError } from '../http/errors.js';
 import { selectIsFrozen } from './expressions.js';
-
-const ITEM_COUNT = sql`(
-  select count(*) from stock where stock.location_id = locations.id and stock.qty_on_hand > 0
-)`.mapWith(Number);
 
 // Null in the array stands for every item.
 const FROZEN_ITEM_IDS = sql`array(
@@ -71,19 +67,31 @@ async function findSuggestedItems(db, warehouseId) {
   return new Map(rows.map(({ locationId, itemIds }) => [locationId, itemIds]));
 }
 
-/** Lists shelves in pick sequence: enough empty ones if there are that many, else every shelf. */
-async function listCandidates(db, warehouseId, requiredCount) {
-  const selectShelves = condition =>
-    db
-      .select({ id: locations.id, itemCount: ITEM_COUNT, frozenItemIds: FROZEN_ITEM_IDS })
-      .from(locations)
-      .where(and(matchActiveZone(warehouseId, 'storage'), condition))
-      .orderBy(locations.pickSeq, locations.code);
-  const isFree = sql`
-    not exists (select from stock where stock.location_id = locations.id and qty_on_hand > 0)
-    and not exists (select from freezes where freezes.location_id = locations.id and freezes.active)`;
-  const freeShelves = await selectShelves(isFree).limit(requiredCount);
-  return freeShelves.length === requiredCount ? freeShelves : selectShelves();
+/** Lists the best `limit` shelves for `itemIds`. Empty ones are found without counting the rest. */
+async function listCandidates(db, warehouseId, itemIds, limit) {
+  const isShelf = matchActiveZone(warehouseId, 'storage');
+  const isStocked = and(eq(stock.locationId, locations.id), gt(stock.qtyOnHand, 0));
+  const isFrozen = sql`locations.id in (
+    select location_id from freezes
+    where active and warehouse_id = ${warehouseId}
+      and (item_id is null or item_id = any(${sql.param(itemIds)}))
+  )`;
+  const selectShelves = itemCount =>
+    db.select({ id: locations.id, itemCount, frozenItemIds: FROZEN_ITEM_IDS }).from(locations);
+
+  const emptyShelves = await selectShelves(sql`0`)
+    .where(and(isShelf, not(isFrozen), notExists(db.select().from(stock).where(isStocked))))
+    .orderBy(locations.pickSeq, locations.code)
+    .limit(limit);
+  if (emptyShelves.length === limit) {
+    return emptyShelves;
+  }
+  return selectShelves(count(stock.id))
+    .leftJoin(stock, isStocked)
+    .where(isShelf)
+    .groupBy(locations.id)
+    .orderBy(isFrozen, count(stock.id), locations.pickSeq, locations.code)
+    .limit(limit);
 }
 
 /** Picks the first unfrozen shelf with the fewest other items, stocked or suggested. */
@@ -111,7 +119,12 @@ export async function suggestLocations(db, warehouseId, itemIds) {
   // Two receipts that finish together must not both claim the same empty shelf.
   await lockName(db, `suggestions ${warehouseId}`);
   const suggestedItems = await findSuggestedItems(db, warehouseId);
-  const shelves = await listCandidates(db, warehouseId, unplacedIds.length + suggestedItems.size);
+  const shelves = await listCandidates(
+    db,
+    warehouseId,
+    unplacedIds,
+    unplacedIds.length + suggestedItems.size,
+  );
   for (const itemId of unplacedIds) {
     const { id } = chooseShelf(shelves, suggestedItems, itemId);
     suggestedItems.set(id, [...(suggestedItems.get(id) ?? []), itemId]);

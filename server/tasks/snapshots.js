@@ -64,6 +64,7 @@ function selectFreezes(oldestAsOf) {
     from (
       select * from freezes
       where tasks.type = 'pick' and active and location_id = any(${LOCATION_IDS})
+        and exists (select from freezes where active and warehouse_id = tasks.warehouse_id)
       union all select * from freezes
       where tasks.type = 'putaway' and active and warehouse_id = tasks.warehouse_id
       union all select * from freezes
@@ -74,17 +75,17 @@ function selectFreezes(oldestAsOf) {
   )`;
 }
 
-/** The selection for a query on `tasks`. */
-export function getSnapshotFields(oldestAsOf = null) {
+/** With getStateFields, the selection for a query on `tasks`. This part grows with the task. */
+export const CONTENT_FIELDS = { lines: LINES, items: ITEMS, locations: LOCATIONS };
+
+export function getStateFields(oldestAsOf = null) {
   const columns = { ...getTableColumns(tasks) };
   delete columns.formerAssigneeIds;
+  delete columns.revision;
   return {
     ...columns,
     assigneeName: selectMemberName(tasks.warehouseId, tasks.assigneeId),
     asOf: AS_OF,
-    lines: LINES,
-    items: ITEMS,
-    locations: LOCATIONS,
     freezes: selectFreezes(oldestAsOf),
     conflicts: CONFLICTS,
   };
@@ -93,7 +94,7 @@ export function getSnapshotFields(oldestAsOf = null) {
 /** Loads the warehouse's tasks that match `condition`, most urgent first. */
 export function loadTasksWhere(db, warehouseId, condition) {
   return db
-    .select(getSnapshotFields())
+    .select({ ...getStateFields(), ...CONTENT_FIELDS })
     .from(tasks)
     .where(and(eq(tasks.warehouseId, warehouseId), condition))
     .orderBy(tasks.priority, tasks.createdAt, tasks.id);

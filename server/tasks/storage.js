@@ -1,4 +1,5 @@
 // Writes a changed task back. The caller holds its row lock or the exclusive warehouse lock.
+import { randomUUID } from 'node:crypto';
 import { diffLines } from '@shelfhand/domain/flows/lines.js';
 import { eq, sql } from 'drizzle-orm';
 import { tasks } from '../db/schema/index.js';
@@ -17,6 +18,7 @@ const MUTABLE_FIELDS = [
   'cursor',
   'details',
   'lastActionUuid',
+  'revision',
   'awaitsReplacement',
   'startedAt',
   'finishedAt',
@@ -43,8 +45,8 @@ const writeTask = definePreparedStatement('write_task', db => {
     .where(eq(tasks.id, taskId));
 });
 
-/** Stores `task`, writing only the lines that differ from those of `storedTask`. */
-export function saveTask(db, storedTask, task) {
+/** Stores `task`, writing only the lines that differ from `storedTask`. Returns its new revision. */
+export async function saveTask(db, storedTask, task) {
   const changes = diffLines(storedTask.lines, task.lines);
   const changedLines = changes.flatMap(({ index, after }) =>
     after ? { ...after, position: index } : [],
@@ -53,7 +55,14 @@ export function saveTask(db, storedTask, task) {
   const removedLineIds = changes.flatMap(({ before }) =>
     before && !keptIds.has(before.id) ? before.id : [],
   );
-  return writeTask(db, { ...task, changedLines: JSON.stringify(changedLines), removedLineIds });
+  const revision = randomUUID();
+  await writeTask(db, {
+    ...task,
+    revision,
+    changedLines: JSON.stringify(changedLines),
+    removedLineIds,
+  });
+  return revision;
 }
 
 /** Applies `changes` that the operator did not make, and tells the phones concerned. */

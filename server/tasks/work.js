@@ -2,6 +2,7 @@
 import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
 import { couriers, discrepancies, tasks } from '../db/schema/index.js';
 import { createForbiddenError } from '../http/errors.js';
+import { hideSubmittedFigures } from './queries.js';
 import { loadTask, loadTasksWhere } from './snapshots.js';
 
 function listDoneToday(db, { warehouseId, userId, timezone }) {
@@ -71,8 +72,11 @@ export function createForeignTaskError() {
 /** Operators may read only their own tasks. */
 export async function getTask(db, actor, taskId) {
   const task = await loadTask(db, actor.warehouseId, taskId);
-  if (actor.role !== 'supervisor' && task.assigneeId !== actor.userId) {
+  if (actor.role === 'supervisor') {
+    return task;
+  }
+  if (task.assigneeId !== actor.userId) {
     throw createForeignTaskError();
   }
-  return task;
+  return hideSubmittedFigures(task);
 }

@@ -85,6 +85,12 @@ test('a binary code is logged as an unknown scan, with its source', async () => 
   expect(data).toContainEqual(expect.objectContaining({ result: 'unknown', source: 'camera' }));
 });
 
+test('a barcode that was taken off its item between two scans is no longer accepted', async () => {
+  await sendScan(createMugScan());
+  await warehouse.supervisor.patch(`/items/${warehouse.mug.id}`, { barcode: 'NEW-BARCODE' });
+  expect((await sendScan(createMugScan())).body.result).toBe('unknown');
+});
+
 describe('a batch goes on past', () => {
   test('a malformed action, which the supervisor hears of', async () => {
     const malformedScan = createMugScan({ qty: 'many', deviceResult: 'ok' });
