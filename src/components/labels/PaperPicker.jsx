@@ -29,7 +29,9 @@ function PagePreview({ layout: { page, boxes }, startIndex, labelCount }) {
           width={box.width - 2 * inset}
           height={box.height - 2 * inset}
           rx={1.5 * pixel}
-          fill={index >= firstIndex && index < firstIndex + labelCount ? colors.slate : colors.line}
+          fill={
+            index >= firstIndex && index < firstIndex + labelCount ? colors.primary : colors.line
+          }
         />
       ))}
     </Svg>

@@ -1,6 +1,7 @@
 import { importCatalogue, importFile } from '../../support/imports.js';
 import { downloadFile } from '../support/files.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { SMALL_PHONE_VIEWPORT, WIDE_VIEWPORT } from '../support/viewports.js';
 import { getRow, openFromMore, tapRow } from './steps.js';
 
 test.beforeEach(async ({ page, warehouse: { supervisor } }) => {
@@ -9,8 +10,14 @@ test.beforeEach(async ({ page, warehouse: { supervisor } }) => {
   await openFromMore(page, supervisor, 'Export');
 });
 
+test('the screen is accessible on a phone and on a wide window', async ({ page }) => {
+  for (const viewport of [SMALL_PHONE_VIEWPORT, WIDE_VIEWPORT]) {
+    await page.setViewportSize(viewport);
+    await expectAccessible(page);
+  }
+});
+
 test('stock is downloaded as a dated CSV file', async ({ page }) => {
-  await expectAccessible(page);
   const { name, bytes } = await downloadFile(getRow(page, 'Stock'));
   expect(name).toMatch(/^stock-\d{4}-\d\d-\d\d\.csv$/);
   expect(bytes.toString()).toContain('BEANS,Espresso beans,kg,A-01,Storage,2.5,0,2.5,No');

@@ -6,11 +6,12 @@ import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import Truck from 'lucide-react-native/icons/truck';
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import { ChipGroup } from '../../../components/ChipGroup.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { PageHeader } from '../../../components/PageHeader.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
+import { Row } from '../../../components/Row.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { useDates } from '../../../hooks/useDates.js';
@@ -28,7 +29,7 @@ const EXPORT_VIEWS = {
 };
 const DATED_KINDS = Object.keys(EXPORT_KINDS).filter(kind => EXPORT_KINDS[kind].isDated);
 
-function ExportCard({ kind, period: { from, to } }) {
+function ExportCard({ kind, period: { from, to }, style }) {
   const colors = useColors();
   const { downloadCsv, isPending } = useCsvDownload();
   const { label, description } = EXPORT_KINDS[kind];
@@ -38,6 +39,7 @@ function ExportCard({ kind, period: { from, to } }) {
     <RecordCard
       {...EXPORT_VIEWS[kind]}
       title={label}
+      style={style}
       subtitle={description}
       aria-busy={isPending}
       disabled={isPending}
@@ -58,7 +60,10 @@ export function ExportScreen() {
   const [periodValue, setPeriodValue] = useState('month');
   const findPeriod = value => periods.find(period => period.value === value);
   return (
-    <Screen header={<PageHeader title="Export" bandLeft="CSV files for any spreadsheet" />}>
+    <Screen
+      width="page"
+      header={<PageHeader title="Export" bandLeft="CSV files for any spreadsheet" />}
+    >
       <ExportCard kind="stock" period={findPeriod('today')} />
       <Section title="History">
         <ChipGroup
@@ -67,10 +72,21 @@ export function ExportScreen() {
           value={periodValue}
           onChange={setPeriodValue}
         />
-        {DATED_KINDS.map(kind => (
-          <ExportCard key={kind} kind={kind} period={findPeriod(periodValue)} />
-        ))}
+        <Row wrap gap="md" align="stretch">
+          {DATED_KINDS.map(kind => (
+            <ExportCard
+              key={kind}
+              kind={kind}
+              period={findPeriod(periodValue)}
+              style={styles.gridCard}
+            />
+          ))}
+        </Row>
       </Section>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  gridCard: { flexGrow: 1, flexShrink: 1, flexBasis: 320 },
+});
