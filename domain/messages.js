@@ -19,6 +19,10 @@ export const REFUSALS = {
   lineCut: { title: 'Line changed', message: 'This line was cut: no more of it is to be picked.' },
   scanItemFirst: { title: 'Scan first', message: 'Scan the item before you enter a quantity.' },
   zeroQuantity: { title: 'Check the quantity', message: 'Enter a quantity above 0.' },
+  packChanged: {
+    title: 'Pack size changed',
+    message: 'The pack size of that barcode has changed.',
+  },
   reasonRequired: { title: 'Reason needed', message: 'Choose a reason.' },
   nothingToUndo: { title: 'Cannot undo', message: 'Only the last scan or quantity can be undone.' },
   nothingLeft: { title: 'All lines done', message: 'There is nothing left to scan. Tap Finish.' },

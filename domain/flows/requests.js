@@ -22,7 +22,8 @@ export function buildActionRequest(task, action, verdict, deviceTime) {
   }
   // One character over the limit keeps an oversized scan unreadable without queueing all of it.
   const code = action.code.slice(0, MAX_SCAN_LENGTH + 1);
-  return { endpoint: SCAN_ENDPOINT, body: { ...body, taskId: task.id, code, kind: verdict.kind } };
+  const { kind, packQty } = verdict;
+  return { endpoint: SCAN_ENDPOINT, body: { ...body, taskId: task.id, code, kind, packQty } };
 }
 
 /** Returns `{taskId, action}`, or null if `endpoint` is not an operator action. */

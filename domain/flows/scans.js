@@ -45,7 +45,7 @@ export function resolveScan(task, rawScan, findCode) {
 }
 
 export function getScanQuantity(action, itemEntry) {
-  return multiplyQuantities(action.qty ?? 1, itemEntry.packQty);
+  return multiplyQuantities(action.qty ?? 1, action.packQty ?? itemEntry.packQty);
 }
 
 /** Formats as "+1 Tea towel" or "+0.35 kg Coffee beans". */

@@ -46,29 +46,39 @@ function applyProblem(task, { lineId, reason, note }) {
   return acceptAction(task, { message: 'Problem reported to your supervisor' }, [effect]);
 }
 
-function judgeScan(task, action, entry) {
-  if (entry.kind === 'item') {
-    const qty = getScanQuantity(action, entry);
-    const fault = qty === 0 ? REFUSALS.zeroQuantity.message : findQuantityFault(qty, entry.unit);
-    if (fault) {
-      return refuseAction(task, describeQuantityFault(fault));
-    }
+function findItemScanRefusal(action, item) {
+  // The phone echoes the pack size that it counted, so the server never books another quantity.
+  if (action.packQty !== undefined && action.packQty !== item.packQty) {
+    return REFUSALS.packChanged;
   }
-  return FLOWS[task.type].applyScan(task, action, entry);
+  const qty = getScanQuantity(action, item);
+  const fault = findQuantityFault(qty, item.unit);
+  if (fault) {
+    return describeQuantityFault(fault);
+  }
+  return qty === 0 ? REFUSALS.zeroQuantity : null;
 }
 
-function setScanKind(outcome, kind) {
-  return { ...outcome, verdict: { ...outcome.verdict, kind } };
+function judgeScan(task, action, entry) {
+  const refusal = entry.kind === 'item' && findItemScanRefusal(action, entry);
+  return refusal ? refuseAction(task, refusal) : FLOWS[task.type].applyScan(task, action, entry);
+}
+
+function extendVerdict(outcome, fields) {
+  return { ...outcome, verdict: { ...outcome.verdict, ...fields } };
 }
 
 function applyScan(task, action, findCode) {
   const flow = FLOWS[task.type];
   if (action.kind === 'parcel' && flow.applyLabelScan) {
-    return setScanKind(flow.applyLabelScan(task, action, findCode), 'parcel');
+    return extendVerdict(flow.applyLabelScan(task, action, findCode), { kind: 'parcel' });
   }
   const entry = resolveScan(task, action.code, findCode);
   if (entry) {
-    return setScanKind(judgeScan(task, action, entry), entry.kind);
+    return extendVerdict(judgeScan(task, action, entry), {
+      kind: entry.kind,
+      packQty: entry.packQty,
+    });
   }
   const prompt = flow.getPrompt(task);
   return refuseAction(task, {
@@ -162,7 +172,9 @@ function checkLineChanges(task, action, outcome) {
 
 function applyWork(task, action, findCode) {
   const proposed = WORK_HANDLERS[action.type](task, action, findCode);
-  const outcome = setScanKind(checkLineChanges(task, action, proposed), proposed.verdict.kind);
+  const outcome = extendVerdict(checkLineChanges(task, action, proposed), {
+    kind: proposed.verdict.kind,
+  });
   if (outcome.verdict.result !== 'ok') {
     return outcome;
   }

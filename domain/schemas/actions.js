@@ -34,6 +34,7 @@ export const actionSchemas = {
     kind: z.enum(SCAN_KINDS).optional(),
     source: z.enum(SCAN_SOURCES).default('scanner'),
     qty: positiveQuantitySchema.optional(),
+    packQty: positiveQuantitySchema.optional(),
     overrideReason: createOptionalTextSchema(MAX_REASON_LENGTH).optional(),
   }),
   quantity: actionSchema.extend({ lineId: idSchema, qty: quantitySchema }),

@@ -31,6 +31,11 @@ function listCodeRows(owners) {
   });
 }
 
+/** A SKU such as TOTE-BAG is exempt: it names a real product, and a registered code wins. */
+function isReservedForTotes({ key, code, entry }) {
+  return isReusableToteKey(key) && entry.kind !== 'tote' && code !== entry.sku;
+}
+
 async function findRowClashes(db, warehouseId, rows, ownerIds) {
   const storedEntries = await findCodeEntries(
     db,
@@ -45,7 +50,7 @@ async function findRowClashes(db, warehouseId, rows, ownerIds) {
     if (otherEntry) {
       const message = `${code} already belongs to ${describeCodeOwner(otherEntry)}.`;
       clashes.push({ ownerId, code, otherEntry, message });
-    } else if (entry.kind !== 'tote' && isReusableToteKey(key)) {
+    } else if (isReservedForTotes({ key, code, entry })) {
       const message = `${code} cannot be used: codes that start with TOTE- are reusable totes.`;
       clashes.push({ ownerId, code, otherEntry: null, message });
     } else {

@@ -128,6 +128,21 @@ describe('a task reassigned in the meantime', () => {
   });
 });
 
+test('a pack size changed in the meantime is a conflict, not another quantity', async () => {
+  const { operator, supervisor, mug, shelfA } = warehouse;
+  const setPackSize = packQty =>
+    supervisor.patch(`/items/${mug.id}`, { barcodes: [{ code: 'MUG-CASE', packQty }] });
+  await setPackSize(6);
+  const phone = createOfflinePhone(operator, await releasePick(warehouse, [[mug, 8]]));
+  phone.queueScan(shelfA);
+  phone.queueScan('MUG-CASE');
+  await setPackSize(4);
+  await phone.sendQueue();
+  expect(await listOperatorConflicts()).toMatchObject([
+    { instructions: ['Put 6 × Mug back on A-01.'] },
+  ]);
+});
+
 test('a tote taken in the meantime refuses only that scan', async () => {
   const { operator, mug, shelfA } = warehouse;
   const phone = createOfflinePhone(operator, await releasePick(warehouse, [[mug, 1]]));
