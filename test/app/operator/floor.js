@@ -4,6 +4,9 @@ import { createStandIn } from '../../stand-in/standIn.js';
 import { pressButton, pressControl } from '../support/interactions.js';
 import { renderApp } from '../support/renderApp.jsx';
 
+// Timers, such as the verdict's flash, then fire only inside waitFor and so inside act.
+jest.useFakeTimers();
+
 /** A stand-in with a few items and locations, and the controls of an operator's phone on it. */
 export function createFloor() {
   const standIn = createStandIn();

@@ -77,6 +77,15 @@ test('measured amounts that add up exactly need no reason', async () => {
   await floor.expectSyncedTask(task, { status: 'done', lines: [{ qtyDone: 7.35, reason: null }] });
 });
 
+test('says so when the next scan drops a measured item that had no amount', async () => {
+  await startReceipt([floor.coffee, 5], [floor.towel, 5]);
+  floor.scanCodes('COFFEE', 'TOWEL');
+  expectVerdict('+1 Tea towel');
+  expect(
+    await screen.findByText('Coffee beans not added: no amount was entered.'),
+  ).toBeOnTheScreen();
+});
+
 test('Finish waits for a reason on the short line and on the over line', async () => {
   await startReceipt([floor.mug, 11], [floor.towel, 5]);
   floor.scanCodes('MUG-CASE');

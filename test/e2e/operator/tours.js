@@ -153,6 +153,9 @@ async function tourPack(context) {
   await visit('carrier label step');
   await scanCode(page, 'JD014600006281230704');
   await visit('weighed parcels');
+  await tapButton(page, 'Print labels');
+  await visit('labels sheet');
+  await tapButton(page, 'Close');
   await finishTask(page);
   await visit('done');
 }

@@ -4,6 +4,7 @@ import { Footer } from '../../../components/Footer.jsx';
 import { ScanInput } from '../../../components/scanning/ScanInput.jsx';
 import { VerdictBanner } from '../../../components/scanning/VerdictBanner.jsx';
 import { Screen } from '../../../components/Screen.jsx';
+import { showToast } from '../../../components/toast.jsx';
 import { spacing } from '../../../theme/index.js';
 import { TaskHeader } from '../TaskHeader.jsx';
 import { formatTaskTitle } from '../taskText.js';
@@ -46,6 +47,9 @@ export function FlowFrame({
     // A sheet would cover the verdict. What was chosen or noted in it stays in the task's draft.
     if (sheet) {
       closeSheet();
+    }
+    if (sheet?.type === 'amount' && sheet.scan.code !== scan.code) {
+      showToast(`${sheet.item.name} not added: no amount was entered.`, 'warning');
     }
     const scanVerdict = onScan(scan);
     if (scanVerdict?.result === 'ok') {
@@ -97,7 +101,7 @@ export function FlowFrame({
         </View>
         {children}
       </ScrollView>
-      {sheet && <FlowSheets flow={flow} onLabelUnreadable={() => setIsManualEntry(true)} />}
+      {sheet && <FlowSheets flow={flow} onLabelUnreadable={() => setIsManualEntry(!isHidden)} />}
     </Screen>
   );
 }

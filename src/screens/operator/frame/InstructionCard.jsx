@@ -52,7 +52,7 @@ const Instruction = memo(function Instruction({
     <View accessible aria-live="polite" style={styles.heading}>
       <Row>
         <Icon icon={blocker ? blockerIcon : icon} size={20} color={labelColor} />
-        <Text variant="strong" color={labelColor} style={styles.label}>
+        <Text variant="strong" color={labelColor} maxFontSizeMultiplier={1.4} style={styles.label}>
           {blocker ?? label}
         </Text>
       </Row>

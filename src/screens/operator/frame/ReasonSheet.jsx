@@ -1,7 +1,7 @@
-import { ChipGroup } from '../../../components/ChipGroup.jsx';
 import { Sheet } from '../../../components/Sheet.jsx';
 import { TextField } from '../../../components/TextField.jsx';
 import { FlowButton } from './FlowButton.jsx';
+import { ReasonChips } from './ReasonChips.jsx';
 import { findNoteFault } from './reasons.js';
 import { useTaskDraft } from './useTaskDraft.js';
 
@@ -41,8 +41,7 @@ export function ReasonSheet({
       }
     >
       {children}
-      <ChipGroup
-        large
+      <ReasonChips
         label={question}
         options={options}
         value={reason}

@@ -27,7 +27,7 @@ function ParcelEditor({ flow, parcel, index }) {
         </Text>
       </View>
       <Touchable
-        aria-label={`${name} weight: ${isWeighed ? formatQuantity(parcel.weightKg, 'kg') : 'not entered'}`}
+        aria-label={`${name} weight: ${isWeighed ? formatQuantity(parcel.weightKg, 'kg') : 'enter kg'}`}
         onPress={() => flow.openSheet('weight', { index })}
         style={[styles.weight, !isWeighed && styles.missingWeight]}
       >

@@ -6,13 +6,13 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
 import { Card } from '../../../components/Card.jsx';
-import { ChipGroup } from '../../../components/ChipGroup.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { TextField } from '../../../components/TextField.jsx';
 import { spacing } from '../../../theme/index.js';
 import { FlowButton } from '../frame/FlowButton.jsx';
 import { ListSheet } from '../frame/ListSheet.jsx';
+import { ReasonChips } from '../frame/ReasonChips.jsx';
 import { createReasonOptions, findNoteFault, formatReason } from '../frame/reasons.js';
 import { useTaskDraft } from '../frame/useTaskDraft.js';
 
@@ -52,8 +52,7 @@ function VarianceCard({ row: { line, item, direction, qty }, reason, onChange })
           tone={direction === 'short' ? 'bad' : 'warning'}
         />
       </Row>
-      <ChipGroup
-        large
+      <ReasonChips
         aria-label={`Reason for ${item.name}`}
         options={REASON_OPTIONS[direction]}
         value={reason}
@@ -90,11 +89,10 @@ export function VarianceSheet({ flow }) {
 
   return (
     <ListSheet
-      title={`${formatCount(rows.length, 'line differs', 'lines differ')} from the order`}
+      title={`${formatCount(rows.length, 'line needs', 'lines need')} a reason`}
       header={
         shortRows.length > 1 && (
-          <ChipGroup
-            large
+          <ReasonChips
             label="Same reason for every short line"
             options={REASON_OPTIONS.short}
             value={shortReasons.length === 1 ? shortReasons[0] : null}
