@@ -9,6 +9,8 @@ const LINE_COUNT = 64;
 const SUB_LINE_OFFSETS = [-0.25, 0.25];
 // About 500 modules at the scale that a pass is meant for, which is more than any label has.
 const MAX_SAMPLE_COUNT = 2560;
+// About three modules, so that a small label in a large frame is crossed by enough lines.
+const MAX_SPACING_IN_SAMPLES = 15;
 const ORIENTATION_SAMPLE_COUNT = 8000;
 const MIN_COHERENCE = 0.1;
 
@@ -43,7 +45,7 @@ export function estimateScanAngle({ data, width, height }) {
 export function createLineGrid({ width, height }, angle, step) {
   const [cosine, sine] = [Math.cos(angle), Math.sin(angle)];
   const length = min(width / Math.abs(cosine), height / Math.abs(sine));
-  const spacing = min(width, height) / LINE_COUNT;
+  const spacing = min(min(width, height) / LINE_COUNT, step * MAX_SPACING_IN_SAMPLES);
   const sampleCount = min(floor(length / step), MAX_SAMPLE_COUNT);
   return {
     sampleCount,

@@ -56,7 +56,11 @@ export function VerdictBanner({ verdict, onUndo, action, style }) {
             {verdict.title}
           </Text>
         ) : null}
-        <Text variant={verdict.title ? 'body' : 'subtitle'} color="onSolid">
+        <Text
+          variant={verdict.title ? 'body' : 'subtitle'}
+          color="onSolid"
+          numberOfLines={isGood ? 2 : undefined}
+        >
           {getExplanation(verdict)}
         </Text>
       </View>
