@@ -1,14 +1,8 @@
 import { photographLabels } from '../../support/pdf.js';
 import { releasePick } from '../../support/scenarios.js';
 import { expectStock } from '../operator/fixtures.js';
-import {
-  finishTask,
-  getInstruction,
-  getSheet,
-  getVerdict,
-  startTask,
-  tapButton,
-} from '../operator/steps.js';
+import { finishTask, getInstruction, getVerdict, startTask } from '../operator/steps.js';
+import { getSheet, tapButton } from '../support/controls.js';
 import { expect, expectAccessible, signIn } from '../support/fixtures.js';
 import { test } from './fakeCamera.js';
 import { expectAcceptedScans } from './scanEvents.js';

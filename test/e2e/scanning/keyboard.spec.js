@@ -1,7 +1,8 @@
 import { setTimeout as delay } from 'node:timers/promises';
 import { releasePick, stockShelf } from '../../support/scenarios.js';
 import { test } from '../operator/fixtures.js';
-import { finishTask, getButton, getInstruction, getSheet, tapButton } from '../operator/steps.js';
+import { finishTask, getInstruction } from '../operator/steps.js';
+import { getButton, getSheet, tapButton } from '../support/controls.js';
 import { expect, expectAccessible, scanCode, signIn } from '../support/fixtures.js';
 import { expectAcceptedScans } from './scanEvents.js';
 

@@ -1,12 +1,7 @@
 import { releasePick } from '../../support/scenarios.js';
 import { test } from '../operator/fixtures.js';
-import {
-  getTaskCard,
-  getVerdict,
-  tapButton,
-  waitForFlow,
-  getInstruction,
-} from '../operator/steps.js';
+import { getInstruction, getTaskCard, getVerdict, waitForFlow } from '../operator/steps.js';
+import { tapButton } from '../support/controls.js';
 import { expect, expectAccessible, scanCode, signIn } from '../support/fixtures.js';
 
 async function openLookup(page, person) {
