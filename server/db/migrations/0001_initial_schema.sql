@@ -442,7 +442,7 @@ CREATE INDEX "discrepancies_task" ON "discrepancies" USING btree ("task_id","typ
 CREATE INDEX "discrepancies_open_item" ON "discrepancies" USING btree ("item_id","location_id") WHERE not "discrepancies"."resolved";--> statement-breakpoint
 CREATE INDEX "couriers_name" ON "couriers" USING btree ("warehouse_id","name");--> statement-breakpoint
 CREATE INDEX "items_sku" ON "items" USING btree ("warehouse_id","sku");--> statement-breakpoint
-CREATE INDEX "items_name" ON "items" USING btree ("warehouse_id","name","id");--> statement-breakpoint
+CREATE INDEX "items_inactive" ON "items" USING btree ("warehouse_id","sku") WHERE not "items"."active";--> statement-breakpoint
 CREATE INDEX "items_search" ON "items" USING gin ("sku" gin_trgm_ops,"name" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "locations_code" ON "locations" USING btree ("warehouse_id","code");--> statement-breakpoint
 CREATE INDEX "locations_sequence" ON "locations" USING btree ("warehouse_id","zone","pick_seq","code");--> statement-breakpoint

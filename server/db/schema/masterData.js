@@ -1,4 +1,5 @@
 import { ZONES } from '@shelfhand/domain/vocabulary.js';
+import { sql } from 'drizzle-orm';
 import { boolean, index, integer, jsonb, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { defineCreatedAt, defineId, defineSearchIndex } from './columns.js';
 import { defineWarehouseId } from './people.js';
@@ -23,7 +24,9 @@ export const items = pgTable(
   },
   table => [
     index('items_sku').on(table.warehouseId, table.sku),
-    index('items_name').on(table.warehouseId, table.name, table.id),
+    index('items_inactive')
+      .on(table.warehouseId, table.sku)
+      .where(sql`not ${table.active}`),
     defineSearchIndex('items_search', [table.sku, table.name]),
   ],
 );
