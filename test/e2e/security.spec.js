@@ -1,7 +1,9 @@
 import { eq, sql } from 'drizzle-orm';
 import { sessions } from '../../server/db/schema/index.js';
 import { createTestSession } from '../support/warehouse.js';
+import { getSheet, tapButton, tapCard } from './support/controls.js';
 import { expect, expectAccessible, signIn, test } from './support/fixtures.js';
+import { openTab } from './support/navigation.js';
 import { getCodeField, requestCode } from './support/signInScreen.js';
 
 async function addVirtualAuthenticator(page) {
@@ -18,13 +20,9 @@ async function addVirtualAuthenticator(page) {
   });
 }
 
-function pressButton(scope, name) {
-  return scope.getByRole('button', { name }).click();
-}
-
 async function openMenuEntry(page, tabName, entryName) {
-  await page.getByRole('tab', { name: tabName }).click();
-  await pressButton(page, entryName);
+  await openTab(page, tabName);
+  await tapCard(page, entryName);
 }
 
 test('a passkey added after the first sign-in by code signs in the next time', async ({
@@ -34,11 +32,11 @@ test('a passkey added after the first sign-in by code signs in the next time', a
 }) => {
   await addVirtualAuthenticator(page);
   await getCodeField(page).fill(await requestCode(page, server, warehouse.operator.email));
-  await pressButton(page, 'Add passkey');
+  await tapButton(page, 'Add passkey');
   await expect(page.getByText('Passkey added')).toBeVisible();
   await warehouse.operator.post('/auth/sessions/end-others');
 
-  await pressButton(page, 'Use a passkey');
+  await tapButton(page, 'Use a passkey');
 
   await expect(page.getByRole('heading', { name: 'My Tasks' })).toBeVisible();
   expect((await warehouse.operator.get('/auth/sessions')).data[0].method).toBe('passkey');
@@ -48,14 +46,14 @@ test('a passkey removed in Profile no longer signs in', async ({ page, warehouse
   await addVirtualAuthenticator(page);
   await signIn(page, warehouse.operator);
   await openMenuEntry(page, 'Profile', 'Passkeys');
-  await pressButton(page, 'Add a passkey');
-  await pressButton(page, 'Add passkey');
+  await tapButton(page, 'Add a passkey');
+  await tapButton(page, 'Add passkey');
 
-  await pressButton(page, 'Remove Zebra TC52');
-  await pressButton(page.getByRole('dialog'), 'Remove');
+  await tapButton(page, 'Remove Zebra TC52');
+  await tapButton(getSheet(page), 'Remove');
   await expect(page.getByText('No passkeys yet')).toBeVisible();
   await warehouse.operator.post('/auth/sign-out');
-  await pressButton(page, 'Use a passkey');
+  await tapButton(page, 'Use a passkey');
 
   await expect(page.getByText('That passkey was not accepted.')).toBeVisible();
 });
@@ -74,8 +72,8 @@ test('adding a passkey later in the shift asks for a mailed code', async ({
   await signIn(page, operator);
   await openMenuEntry(page, 'Profile', 'Passkeys');
 
-  await pressButton(page, 'Add a passkey');
-  await pressButton(page, 'Add passkey');
+  await tapButton(page, 'Add a passkey');
+  await tapButton(page, 'Add passkey');
   await getCodeField(page).fill(await server.mailbox.waitForCode(operator.email));
 
   await expect(page.getByRole('button', { name: 'Remove Zebra TC52' })).toBeVisible();
@@ -92,8 +90,8 @@ test('a person signs out their other device', async ({ page, server, warehouse }
   await expect(page.getByText('This device', { exact: true })).toBeVisible();
   await expectAccessible(page);
 
-  await pressButton(page, 'Sign out Safari on iOS');
-  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await tapButton(page, 'Sign out Safari on iOS');
+  await tapButton(getSheet(page), 'Sign out');
 
   await expect(page.getByText('Safari on iOS', { exact: true })).toBeHidden();
   expect((await otherDevice.request('GET', '/auth/session')).status).toBe(401);
@@ -109,10 +107,10 @@ test('a supervisor signs out a lost phone, which returns to Sign-in at once', as
   await signIn(page, warehouse.supervisor);
   await openMenuEntry(page, 'More', 'Master Data');
   await page.getByRole('tab', { name: 'Users' }).click();
-  await pressButton(page, 'Omar Haddad');
+  await tapCard(page, 'Omar Haddad');
 
-  await pressButton(page, 'Sign out Zebra TC52');
-  await pressButton(page.getByRole('dialog'), 'Sign out');
+  await tapButton(page, 'Sign out Zebra TC52');
+  await tapButton(getSheet(page), 'Sign out');
 
   await expect(lostPhone.getByRole('heading', { name: 'Sign in' })).toBeVisible();
 });
@@ -137,7 +135,7 @@ test.describe('the audit trail', () => {
   });
 
   test('is filtered by category', async ({ page }) => {
-    await pressButton(page, 'All activity');
+    await tapButton(page, 'Activity: All activity');
     await page.getByRole('dialog').getByText('Sign-ins').click();
 
     await expect(page.getByText('Swift Parcels')).toBeHidden();

@@ -1,18 +1,18 @@
 import { lockWarehouse } from '../../../server/db/locks.js';
 import { runTransaction } from '../../../server/db/transaction.js';
 import { createWorkbook, importCatalogue } from '../../support/imports.js';
-import { getButton, tapButton } from '../operator/steps.js';
+import { getButton, tapButton, tapCard } from '../support/controls.js';
 import { chooseFile, downloadFile } from '../support/files.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
+import { openFromMore } from '../support/navigation.js';
 import { SMALL_PHONE_VIEWPORT, WIDE_VIEWPORT } from '../support/viewports.js';
-import { openFromMore, tapRow } from './steps.js';
 
 const STOCK_FILE = ['SKU;Bin;Qty', 'MUG;A-01;5'];
 
-async function openImport(page, { supervisor }, title) {
-  await importCatalogue(supervisor);
-  await openFromMore(page, supervisor, 'Import');
-  await tapRow(page, title);
+async function openImport(page, warehouse, title) {
+  await importCatalogue(warehouse.supervisor);
+  await openFromMore(page, warehouse, 'Import');
+  await tapCard(page, title);
 }
 
 for (const viewport of [SMALL_PHONE_VIEWPORT, WIDE_VIEWPORT]) {
@@ -67,7 +67,7 @@ test('choosing the decimal mark settles an ambiguous quantity', async ({ page, w
   await expect(page.getByText('1,250 is ambiguous')).toBeVisible();
   await expectAccessible(page);
 
-  await tapRow(page, 'Decimal comma');
+  await tapCard(page, 'Decimal comma');
   await tapButton(page, 'Import');
   await expect(page.getByText('1 stock line imported')).toBeVisible();
   expect((await warehouse.supervisor.get('/stock')).data).toMatchObject([{ qtyOnHand: 1.25 }]);

@@ -7,11 +7,12 @@ import {
   stockShelf,
 } from '../../support/scenarios.js';
 import { completeHandover } from '../../support/shipping.js';
-import { getButton, getSheet, scanCodes, startTask, tapButton } from '../operator/steps.js';
+import { scanCodes, startTask } from '../operator/steps.js';
+import { getButton, getSheet, tapButton, tapCard } from '../support/controls.js';
 import { downloadFile } from '../support/files.js';
 import { expect, expectAccessible, signIn, test } from '../support/fixtures.js';
+import { openFromMore } from '../support/navigation.js';
 import { SMALL_PHONE_VIEWPORT } from '../support/viewports.js';
-import { openFromMore, tapRow } from './steps.js';
 
 test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
@@ -31,7 +32,7 @@ async function createStockedLines(warehouse) {
 }
 
 test.describe('reusable tote labels', () => {
-  test.beforeEach(({ page, warehouse }) => openFromMore(page, warehouse.supervisor, 'Tote labels'));
+  test.beforeEach(({ page, warehouse }) => openFromMore(page, warehouse, 'Tote labels'));
 
   test('print from the chosen number and position', async ({ page }) => {
     await page.getByLabel('First tote number').fill('7');
@@ -44,7 +45,7 @@ test.describe('reusable tote labels', () => {
   test('keep the chosen paper for the next time', async ({ page }) => {
     await page.getByRole('radio', { name: 'Thermal roll' }).click();
     await tapButton(page, 'Cancel');
-    await tapRow(page, 'Tote labels');
+    await tapCard(page, 'Tote labels');
     await expect(page.getByRole('radio', { name: 'Thermal roll' })).toBeChecked();
   });
 
@@ -75,8 +76,8 @@ test('a picker prints the tote label from the pick', async ({ page, warehouse })
 test("a supervisor prints a handover's manifest", async ({ page, warehouse }) => {
   const task = await packOrder(warehouse, await createStockedLines(warehouse));
   await completeHandover(warehouse, task, 'Ana Silva');
-  await openFromMore(page, warehouse.supervisor, 'Handovers');
-  await tapRow(page, 'Swift Parcels');
+  await openFromMore(page, warehouse, 'Handovers');
+  await tapCard(page, 'Swift Parcels');
 
   const { bytes } = await downloadFile(getButton(page, 'Print manifest'));
   const [{ text }] = await renderPdfPages(bytes);

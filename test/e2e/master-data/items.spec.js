@@ -2,22 +2,17 @@ import { createItem, createLocation, stockShelf } from '../../support/scenarios.
 import {
   chooseOption,
   expectText,
-  getCard,
-  getDialog,
-  openTab,
-  pressButton,
-  signInToTab,
-} from '../supervisor/fixtures.js';
-import { expect, expectAccessible, scanCode, signIn, test } from '../support/fixtures.js';
-import { WIDE_VIEWPORT } from '../support/viewports.js';
-import {
-  deactivateRecord,
   fillFields,
+  getCard,
   getField,
-  openMasterData,
-  printLabels,
-  saveForm,
-} from './actions.js';
+  getSheet,
+  tapButton,
+  tapCard,
+} from '../support/controls.js';
+import { expect, expectAccessible, scanCode, signIn, test } from '../support/fixtures.js';
+import { openTab, signInToTab } from '../support/navigation.js';
+import { WIDE_VIEWPORT } from '../support/viewports.js';
+import { deactivateRecord, openMasterData, printLabels, saveForm } from './steps.js';
 
 const MUG = { sku: 'MUG-BL', name: 'Blue mug', barcode: '9521234500124' };
 const CASE_BARCODE = { code: '19521234500121', packQty: 12 };
@@ -29,9 +24,9 @@ test('acceptance check 1: an item and two locations are added to an empty wareho
 }) => {
   await signInToTab(page, warehouse, 'More');
   await expectAccessible(page);
-  await getCard(page, 'Master Data').click();
+  await tapCard(page, 'Master Data');
   await expectText(page, 'No items yet');
-  await pressButton(page, 'Add item');
+  await tapButton(page, 'Add item');
   await saveForm(page, { Name: MUG.name, SKU: MUG.sku, Barcode: MUG.barcode });
   await expect(getCard(page, MUG.name)).toBeVisible();
 
@@ -40,7 +35,7 @@ test('acceptance check 1: an item and two locations are added to an empty wareho
     ['DOCK-1', 'Staging'],
     ['A-01-1', 'Storage'],
   ]) {
-    await pressButton(page, 'Add location');
+    await tapButton(page, 'Add location');
     await chooseOption(page, zone);
     await saveForm(page, { Code: code });
   }
@@ -58,8 +53,8 @@ test('scans fill in the barcodes of a new item, and leave the focused field alon
   warehouse,
 }) => {
   await openMasterData(page, warehouse, 'Items');
-  await pressButton(page, 'Add item');
-  await pressButton(page, 'Scan barcode');
+  await tapButton(page, 'Add item');
+  await tapButton(page, 'Scan barcode');
   await expectText(page, 'Scan the barcode');
   await scanCode(page, ']C1010952123450012410B52');
   await expect(getField(page, 'Barcode')).toHaveValue(/9521234500124$/);
@@ -76,15 +71,15 @@ test('scans fill in the barcodes of a new item, and leave the focused field alon
 test('a barcode in use is refused beside its field', async ({ page, warehouse }) => {
   await createItem(warehouse, MUG);
   await openMasterData(page, warehouse, 'Items');
-  await pressButton(page, 'Add item');
-  await pressButton(page, 'Add a barcode');
+  await tapButton(page, 'Add item');
+  await tapButton(page, 'Add a barcode');
   await fillFields(page, {
     Name: 'Green mug',
     SKU: 'MUG-GR',
     'Barcode 2': MUG.barcode,
     'Pack size of barcode 2': '6',
   });
-  await pressButton(page, 'Save');
+  await tapButton(page, 'Save');
 
   await expect(page.getByText('already belongs to item Blue mug (MUG-BL)')).toBeInViewport();
   await expect(getField(page, 'Barcode 2')).toHaveAttribute('aria-invalid', 'true');
@@ -96,12 +91,12 @@ test('a save that fails offline keeps what was typed for another try', async ({
   warehouse,
 }) => {
   await openMasterData(page, warehouse, 'Items');
-  await pressButton(page, 'Add item');
+  await tapButton(page, 'Add item');
   await fillFields(page, { Name: 'Coffee beans', SKU: 'BEANS' });
   await chooseOption(page, 'kg');
   await context.setOffline(true);
-  await pressButton(page, 'Save');
-  await expect(getDialog(page).getByRole('alert')).toBeInViewport();
+  await tapButton(page, 'Save');
+  await expect(getSheet(page).getByRole('alert')).toBeInViewport();
 
   await context.setOffline(false);
   await saveForm(page);
@@ -116,12 +111,12 @@ test('an item that is found by a scan is edited beside the list', async ({ page,
   await expect(getCard(page, 'Tray')).toBeVisible();
   await scanCode(page, CASE_BARCODE.code);
   await expect(getCard(page, 'Tray')).toBeHidden();
-  await getCard(page, MUG.name).click();
+  await tapCard(page, MUG.name);
   await expectText(page, 'Pack of 12');
   await expectAccessible(page);
 
-  await pressButton(page, 'Edit');
-  await pressButton(page, 'Remove barcode 2');
+  await tapButton(page, 'Edit');
+  await tapButton(page, 'Remove barcode 2');
   await saveForm(page, { Name: 'Navy mug' });
 
   await expect(page.getByRole('heading', { name: 'Navy mug' })).toBeVisible();
@@ -132,16 +127,16 @@ test('a deactivated item is found by status and reactivated', async ({ page, war
   await createItem(warehouse, MUG);
   await createItem(warehouse, { name: 'Tray' });
   await openMasterData(page, warehouse, 'Items');
-  await getCard(page, MUG.name).click();
+  await tapCard(page, MUG.name);
   await deactivateRecord(page);
   await expectText(page, 'This item is inactive.');
-  await pressButton(page, 'Back');
-  await pressButton(page, /Any status/);
+  await tapButton(page, 'Back');
+  await tapButton(page, /Any status/);
   await chooseOption(page, 'Inactive');
   await expect(getCard(page, 'Tray')).toBeHidden();
 
-  await getCard(page, MUG.name).click();
-  await pressButton(page, 'Reactivate');
+  await tapCard(page, MUG.name);
+  await tapButton(page, 'Reactivate');
   await expect(page.getByRole('button', { name: 'Deactivate' })).toBeVisible();
 });
 
@@ -149,10 +144,10 @@ test('deactivating an item in stock says what holds it', async ({ page, warehous
   const shelf = await createLocation(warehouse, { code: 'A-01' });
   await stockShelf(warehouse, await createItem(warehouse, MUG), shelf, 8);
   await openMasterData(page, warehouse, 'Items');
-  await getCard(page, MUG.name).click();
+  await tapCard(page, MUG.name);
   await deactivateRecord(page);
 
-  await expect(getDialog(page)).toContainText('held by stock of 8 × Blue mug at A-01');
+  await expect(getSheet(page)).toContainText('held by stock of 8 × Blue mug at A-01');
 });
 
 test('labels are printed for the selected items only', async ({ page, warehouse }) => {
@@ -160,11 +155,11 @@ test('labels are printed for the selected items only', async ({ page, warehouse 
     await createItem(warehouse, { name, barcode: name.toUpperCase() });
   }
   await openMasterData(page, warehouse, 'Items');
-  await pressButton(page, 'Print labels');
+  await tapButton(page, 'Print labels');
   await page.getByRole('checkbox', { name: 'Bowl' }).click();
   await page.getByRole('checkbox', { name: 'Tray' }).click();
   await expectAccessible(page);
-  await pressButton(page, 'Print 2');
+  await tapButton(page, 'Print 2');
 
   expect(await printLabels(page)).toEqual(['BOWL', 'TRAY']);
 });

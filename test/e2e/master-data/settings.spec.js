@@ -1,6 +1,6 @@
-import { chooseOption, expectText, getCard, pressButton } from '../supervisor/fixtures.js';
+import { chooseOption, expectText, fillFields, tapButton, tapCard } from '../support/controls.js';
 import { expect, expectAccessible, test } from '../support/fixtures.js';
-import { fillFields, openFromMore } from './actions.js';
+import { openFromMore } from '../support/navigation.js';
 
 test('the warehouse settings are saved and the header shows the new name', async ({
   page,
@@ -8,12 +8,12 @@ test('the warehouse settings are saved and the header shows the new name', async
 }) => {
   await openFromMore(page, warehouse, 'Warehouse settings');
   await fillFields(page, { 'Warehouse name': 'Pune DC' });
-  await pressButton(page, /^Time zone/);
+  await tapButton(page, /^Time zone/);
   await fillFields(page, { 'City or country': 'Mumbai' });
   await chooseOption(page, 'Asia / Kolkata');
   await page.getByRole('switch', { name: 'Assign automatically' }).click();
   await expectAccessible(page);
-  await pressButton(page, 'Save');
+  await tapButton(page, 'Save');
 
   await expectText(page, 'Pune DC');
   expect(await warehouse.supervisor.get('/warehouse')).toMatchObject({
@@ -25,15 +25,15 @@ test('the warehouse settings are saved and the header shows the new name', async
 test('leaving with unsaved settings asks first', async ({ page, warehouse }) => {
   await openFromMore(page, warehouse, 'Warehouse settings');
   await fillFields(page, { 'Warehouse name': 'Pune DC' });
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Discard');
+  await tapButton(page, 'Back');
+  await tapButton(page, 'Discard');
 
   await expect(page.getByRole('heading', { name: 'More' })).toBeVisible();
 });
 
 test('More leads to the other supervisor screens', async ({ page, warehouse }) => {
   await openFromMore(page, warehouse, 'Tote labels');
-  await pressButton(page, 'Cancel');
+  await tapButton(page, 'Cancel');
   for (const name of [
     'Handovers',
     'Import',
@@ -42,8 +42,8 @@ test('More leads to the other supervisor screens', async ({ page, warehouse }) =
     'Audit trail',
     'Profile',
   ]) {
-    await getCard(page, name).click();
+    await tapCard(page, name);
     await expect(page.getByRole('heading', { name }).first()).toBeVisible();
-    await pressButton(page, 'Back');
+    await tapButton(page, 'Back');
   }
 });

@@ -1,8 +1,9 @@
 import { listOpenDiscrepancies, openCount, submitCount } from '../../support/scenarios.js';
 import { expectResource, expectStock } from '../operator/fixtures.js';
 import { scanCodes } from '../operator/steps.js';
+import { getVisibleText } from '../support/controls.js';
 import { expect } from '../support/fixtures.js';
-import { getVisibleText, goOffline, goOnline, test } from './fixtures.js';
+import { goOffline, goOnline, test } from './fixtures.js';
 
 const FROZEN = 'Item frozen for counting.';
 

@@ -1,6 +1,6 @@
 import { releasePick } from '../../support/scenarios.js';
 import { test as base } from '../operator/fixtures.js';
-import { getButton, getSheet, tapButton } from '../operator/steps.js';
+import { getButton, getSheet, tapButton } from '../support/controls.js';
 import { expect, scanCode } from '../support/fixtures.js';
 
 export const test = base.extend({
@@ -31,11 +31,6 @@ export const test = base.extend({
     });
   },
 });
-
-/** Covered screens stay in the page, so only the visible match counts. */
-export function getVisibleText(page, text) {
-  return page.getByText(text).filter({ visible: true });
-}
 
 export function openSyncSheet(page) {
   return tapButton(page, /^Sync status/);

@@ -19,10 +19,10 @@ import {
   overrideLocation,
   scanCodes,
   startTask,
-  tapButton,
   waitForFlow,
   weighParcel,
 } from '../operator/steps.js';
+import { tapButton } from '../support/controls.js';
 import { expect, scanCode, signIn } from '../support/fixtures.js';
 import { goOffline, goOnline, test, waitForServiceWorker } from './fixtures.js';
 

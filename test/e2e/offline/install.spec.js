@@ -3,8 +3,9 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { startTestServer } from '../../support/server.js';
 import { waitForFlow } from '../operator/steps.js';
+import { getVisibleText } from '../support/controls.js';
 import { expect } from '../support/fixtures.js';
-import { getVisibleText, test as base, waitForServiceWorker } from './fixtures.js';
+import { test as base, waitForServiceWorker } from './fixtures.js';
 
 // These tests change the build, so they serve a copy of it.
 const test = base.extend({

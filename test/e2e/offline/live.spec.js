@@ -1,7 +1,8 @@
 import { openCount, releaseReceive } from '../../support/scenarios.js';
-import { getButton, getTaskCard, reportProblem } from '../operator/steps.js';
+import { getTaskCard, reportProblem } from '../operator/steps.js';
+import { getButton, getVisibleText } from '../support/controls.js';
 import { expect, signIn } from '../support/fixtures.js';
-import { getVisibleText, goOffline, goOnline, test } from './fixtures.js';
+import { goOffline, goOnline, test } from './fixtures.js';
 
 async function openEmptyTaskList(page, { operator }) {
   await signIn(page, operator);

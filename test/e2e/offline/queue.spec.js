@@ -1,17 +1,11 @@
 import { eq, sql } from 'drizzle-orm';
 import { sessions } from '../../../server/db/schema/index.js';
 import { expectStock } from '../operator/fixtures.js';
-import { getButton, getSheet, getVerdict, tapButton, waitForFlow } from '../operator/steps.js';
+import { getVerdict, waitForFlow } from '../operator/steps.js';
+import { getButton, getSheet, getVisibleText, tapButton } from '../support/controls.js';
 import { expect, expectAccessible } from '../support/fixtures.js';
 import { getCodeField, requestCode } from '../support/signInScreen.js';
-import {
-  getVisibleText,
-  goOffline,
-  goOnline,
-  openSyncSheet,
-  test,
-  waitUntilSent,
-} from './fixtures.js';
+import { goOffline, goOnline, openSyncSheet, test, waitUntilSent } from './fixtures.js';
 
 function collectSyncBatches(context) {
   const batches = [];

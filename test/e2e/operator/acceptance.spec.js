@@ -8,19 +8,17 @@ import {
   releasePick,
   releaseReceive,
 } from '../../support/scenarios.js';
+import { getButton, getSheet, tapButton } from '../support/controls.js';
 import { expect, scanCode } from '../support/fixtures.js';
 import { expectResource, expectStock, getCountTask, test } from './fixtures.js';
 import {
   confirmHandover,
   finishTask,
-  getButton,
   getInstruction,
-  getSheet,
   getVerdict,
   keyQuantity,
   scanCodes,
   submitReason,
-  tapButton,
 } from './steps.js';
 
 const REFUSAL_RED = 'rgb(180, 35, 24)';

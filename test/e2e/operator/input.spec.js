@@ -1,8 +1,9 @@
 import { releasePick, releaseReceive, stockShelf } from '../../support/scenarios.js';
+import { getButton, tapButton } from '../support/controls.js';
 import { expect, scanCode } from '../support/fixtures.js';
 import { SMALL_PHONE_VIEWPORT } from '../support/viewports.js';
 import { expectStock, test } from './fixtures.js';
-import { getButton, getInstruction, getVerdict, scanCodes, tapButton } from './steps.js';
+import { getInstruction, getVerdict, scanCodes } from './steps.js';
 
 test('a line of one unit is picked with two scans and no tap', async ({
   page,

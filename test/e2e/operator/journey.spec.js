@@ -1,18 +1,17 @@
 import { openCount, releasePick, releaseReceive } from '../../support/scenarios.js';
 import { listStockViolations } from '../../support/stockEquations.js';
+import { getButton, tapButton } from '../support/controls.js';
 import { expect, scanCode } from '../support/fixtures.js';
 import { expectResource, expectStock, getCountTask, test } from './fixtures.js';
 import {
   confirmHandover,
   finishReceipt,
   finishTask,
-  getButton,
   getTaskCard,
   getVerdict,
   keyQuantity,
   scanCodes,
   startTask,
-  tapButton,
   waitForFlow,
   weighParcel,
 } from './steps.js';

@@ -6,15 +6,14 @@ import {
   releasePick,
   releaseReceive,
 } from '../../support/scenarios.js';
+import { getButton, tapButton } from '../support/controls.js';
 import { expect, scanCode } from '../support/fixtures.js';
 import { expectResource, expectStock, getCountTask, test } from './fixtures.js';
 import {
-  getButton,
   getInstruction,
   getVerdict,
   keyQuantity,
   scanCodes,
-  tapButton,
   waitForDoneScreen,
   waitForFlow,
   weighParcel,

@@ -1,7 +1,7 @@
+import { getSheet } from '../support/controls.js';
 import { expect, expectAccessible, signIn } from '../support/fixtures.js';
 import { SMALL_PHONE_VIEWPORT } from '../support/viewports.js';
 import { test } from './fixtures.js';
-import { getSheet } from './steps.js';
 import { TOURS } from './tours.js';
 
 const MIN_TOUCH_SIZE = 48;

@@ -1,19 +1,7 @@
 // What an operator does on the screens, for any test that needs work done through them.
 import { TASK_TYPE_LABELS } from '@shelfhand/domain/vocabulary.js';
+import { getSheet, tapButton } from '../support/controls.js';
 import { expect, scanCode } from '../support/fixtures.js';
-
-/** A string `name` must match exactly. `scope` is a page or a locator. */
-export function getButton(scope, name) {
-  return scope.getByRole('button', { name, exact: true });
-}
-
-export function tapButton(scope, name) {
-  return getButton(scope, name).click();
-}
-
-export function getSheet(page) {
-  return page.getByRole('dialog');
-}
 
 export function getVerdict(page) {
   return page.getByTestId('verdict');

@@ -7,18 +7,17 @@ import {
   releasePick,
   releaseReceive,
 } from '../../support/scenarios.js';
+import { getButton, tapButton } from '../support/controls.js';
 import { scanCode } from '../support/fixtures.js';
 import { getCountTask } from './fixtures.js';
 import {
   confirmHandover,
   finishTask,
-  getButton,
   getTaskCard,
   keyNumber,
   scanCodes,
   startTask,
   submitReason,
-  tapButton,
   waitForDoneScreen,
   waitForFlow,
 } from './steps.js';

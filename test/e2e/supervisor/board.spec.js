@@ -1,18 +1,17 @@
 import { createSalesOrder, pickOrder, postScan, releasePick } from '../../support/scenarios.js';
 import { startBowlPick } from '../../support/supervisorScenarios.js';
-import { WIDE_VIEWPORT } from '../support/viewports.js';
 import {
-  chooseAssignee,
   chooseOption,
-  expect,
-  expectAccessible,
   expectText,
   getCard,
-  getDialog,
-  pressButton,
-  signIn,
-  test,
-} from './fixtures.js';
+  getSheet,
+  tapButton,
+  tapCard,
+} from '../support/controls.js';
+import { expect, expectAccessible, signIn } from '../support/fixtures.js';
+import { WIDE_VIEWPORT } from '../support/viewports.js';
+import { test } from './fixtures.js';
+import { chooseAssignee } from './steps.js';
 
 function releaseMugPick(warehouse, options) {
   return releasePick(warehouse, [[warehouse.mug, 1]], options);
@@ -28,7 +27,7 @@ test('a tile updates live and filters the board', async ({ page, warehouse }) =>
   await expectText(page, '1 operator working');
 
   await releaseMugPick(warehouse, { ref: 'SO-1', assigneeId: null });
-  await pressButton(page, 'Unassigned 1');
+  await tapButton(page, 'Unassigned 1');
 
   await expect(getTaskCards(page)).toHaveText([/SO-1/]);
   await expectAccessible(page);
@@ -40,17 +39,17 @@ test('the board is filtered by assignee, state, type and search', async ({ page,
   await releaseMugPick(warehouse, { ref: 'SO-OMAR' });
   await signIn(page, warehouse.supervisor);
 
-  await pressButton(page, 'Assignee: Anyone');
+  await tapButton(page, 'Assignee: Anyone');
   await chooseOption(page, 'Omar Haddad');
   await expect(getTaskCards(page)).toHaveText([/SO-OMAR/]);
 
-  await pressButton(page, 'State: Active');
+  await tapButton(page, 'State: Active');
   await chooseOption(page, 'Done');
-  await pressButton(page, 'Type: All types');
+  await tapButton(page, 'Type: All types');
   await chooseOption(page, 'Receive');
   await expect(getTaskCards(page)).toHaveText([/^Receive.*Done/, /^Receive.*Done/]);
 
-  await pressButton(page, 'Search tasks');
+  await tapButton(page, 'Search tasks');
   await page.getByRole('textbox').fill('no such supplier');
   await expectText(page, 'Nothing matches');
 });
@@ -63,8 +62,8 @@ test('a task is assigned from its card, with each operator’s load in view', as
   await releaseMugPick(warehouse, { ref: 'SO-7', assigneeId: null });
   await signIn(page, warehouse.supervisor);
 
-  await pressButton(page, 'Assign Pick · SO-7');
-  await expect(getDialog(page)).toContainText('1 task · 1 started · 1 line to go');
+  await tapButton(page, 'Assign Pick · SO-7');
+  await expect(getSheet(page)).toContainText('1 task · 1 started · 1 line to go');
   await expectAccessible(page);
   await chooseOption(page, 'Omar Haddad');
 
@@ -77,11 +76,11 @@ test('several tasks are assigned at once', async ({ page, warehouse }) => {
   }
   await signIn(page, warehouse.supervisor);
 
-  await pressButton(page, 'Select several tasks');
+  await tapButton(page, 'Select several tasks');
   await page.getByRole('checkbox', { name: 'SO-1' }).click();
   await page.getByRole('checkbox', { name: 'SO-3' }).click();
   await expectAccessible(page);
-  await pressButton(page, 'Assign 2 tasks');
+  await tapButton(page, 'Assign 2 tasks');
   await chooseOption(page, 'Omar Haddad');
 
   await expect(getTaskCards(page).filter({ hasText: 'Omar Haddad' })).toHaveText([/SO-1/, /SO-3/]);
@@ -93,8 +92,8 @@ test('a started task is reassigned to an operator found by search', async ({ pag
   const task = await startBowlPick(warehouse);
   await signIn(page, warehouse.supervisor);
 
-  await getCard(page, 'Pick · SO-1042').click();
-  await pressButton(page, 'Reassign');
+  await tapCard(page, 'Pick · SO-1042');
+  await tapButton(page, 'Reassign');
   await page.getByLabel('Search people').fill('zoe');
   await chooseOption(page, 'Zoe Park');
 
@@ -110,12 +109,12 @@ test('cancelling a started pick asks first and returns its goods', async ({ page
   await startBowlPick(warehouse);
   await signIn(page, warehouse.supervisor);
 
-  await getCard(page, 'Pick · SO-1042').click();
-  await pressButton(page, 'Cancel task');
+  await tapCard(page, 'Pick · SO-1042');
+  await tapButton(page, 'Cancel task');
   await expectText(page, 'Omar Haddad has started this task.');
-  await pressButton(getDialog(page), 'Cancel task');
+  await tapButton(getSheet(page), 'Cancel task');
   await expectText(page, 'Pick · SO-1042 cancelled');
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 
   await expect(getTaskCards(page)).toHaveText([/^Put-away · SO-1042/]);
 });
@@ -124,12 +123,12 @@ test('priority and due time are changed on the task’s page', async ({ page, wa
   const task = await releaseMugPick(warehouse, { ref: 'SO-1' });
   await signIn(page, warehouse.supervisor);
 
-  await getCard(page, 'Pick · SO-1').click();
-  await getCard(page, 'Normal priority').click();
+  await tapCard(page, 'Pick · SO-1');
+  await tapCard(page, 'Normal priority');
   await chooseOption(page, 'Urgent');
-  await pressButton(page, 'Due: No due time');
-  await pressButton(page, 'In 2 hours');
-  await pressButton(page, 'Save');
+  await tapButton(page, 'Due: No due time');
+  await tapButton(page, 'In 2 hours');
+  await tapButton(page, 'Save');
 
   await expectText(page, 'Urgent priority');
   expect(await warehouse.supervisor.get(`/tasks/${task.id}`)).toMatchObject({
@@ -142,12 +141,12 @@ test('New task creates the pick of an open order', async ({ page, warehouse }) =
   await createSalesOrder(warehouse, [[warehouse.mug, 2]], { ref: 'SO-1' });
   await signIn(page, warehouse.supervisor);
 
-  await pressButton(page, 'New task');
+  await tapButton(page, 'New task');
   await expect(getCard(page, 'Pick · SO-1')).toBeVisible();
   await expectAccessible(page);
-  await getCard(page, 'Pick · SO-1').click();
+  await tapCard(page, 'Pick · SO-1');
   await chooseAssignee(page, 'Omar Haddad');
-  await pressButton(page, 'Create task');
+  await tapButton(page, 'Create task');
 
   await expect(getCard(page, 'Pick · SO-1')).toContainText('Assigned');
 });
@@ -157,10 +156,10 @@ test('New task offers the work of a cancelled pack again', async ({ page, wareho
   await warehouse.supervisor.post(`/tasks/${packTask.id}/cancel`);
   await signIn(page, warehouse.supervisor);
 
-  await pressButton(page, 'New task');
+  await tapButton(page, 'New task');
   await page.getByRole('radio', { name: 'Pack' }).click();
-  await getCard(page, 'Pack · SO-1').click();
-  await pressButton(page, 'Create task');
+  await tapCard(page, 'Pack · SO-1');
+  await tapButton(page, 'Create task');
 
   await expect(page.getByRole('button', { name: 'Assign Pack · SO-1' })).toBeVisible();
 });
@@ -172,7 +171,7 @@ test('a task’s page marks refused and typed scans', async ({ page, warehouse }
   await postScan(operator, task, bowl.sku, { source: 'manual' });
   await signIn(page, warehouse.supervisor);
 
-  await getCard(page, 'Pick · SO-1042').click();
+  await tapCard(page, 'Pick · SO-1042');
   await expectText(page, '2 of 4');
   await page.getByRole('tab', { name: 'Scans' }).click();
 
@@ -191,7 +190,7 @@ test('Today charts finished work and the share of scans right first time', async
   await postScan(warehouse.operator, await startBowlPick(warehouse), 'NO-SUCH-CODE');
   await signIn(page, warehouse.supervisor);
 
-  await pressButton(page, '4 done today');
+  await tapButton(page, '4 done today');
 
   await expect(page.getByRole('img', { name: 'Receive: 2' })).toBeVisible();
   await expectText(page, '88%');
@@ -207,7 +206,7 @@ test('a wide window shows a task beside the list, also after a reload', async ({
   await signIn(page, warehouse.supervisor);
   const heading = page.getByRole('heading', { name: 'Pick · SO-1042' });
 
-  await getCard(page, 'Pick · SO-1042').click();
+  await tapCard(page, 'Pick · SO-1042');
   await expect(heading).toBeVisible();
   await expectAccessible(page);
   await page.reload();

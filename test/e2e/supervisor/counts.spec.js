@@ -1,20 +1,17 @@
 import { getStock, openCount, releasePick, submitCount } from '../../support/scenarios.js';
 import { countBowls } from '../../support/supervisorScenarios.js';
 import {
-  chooseAssignee,
   chooseOption,
-  expect,
-  expectAccessible,
   expectText,
   getCard,
-  getDialog,
-  getLine,
-  openTab,
-  pressButton,
-  scanCode,
-  signInToTab,
-  test,
-} from './fixtures.js';
+  getSheet,
+  tapButton,
+  tapCard,
+} from '../support/controls.js';
+import { expect, expectAccessible, scanCode } from '../support/fixtures.js';
+import { openTab, signInToTab } from '../support/navigation.js';
+import { test } from './fixtures.js';
+import { chooseAssignee, getLine } from './steps.js';
 
 function getBowlStock(warehouse) {
   return getStock(warehouse, warehouse.bowl, warehouse.bowlShelf);
@@ -22,19 +19,19 @@ function getBowlStock(warehouse) {
 
 async function openCountPage(page, warehouse, count) {
   await signInToTab(page, warehouse, 'Counts');
-  await getCard(page, count.ref).click();
+  await tapCard(page, count.ref);
 }
 
 async function startNewCount(page, warehouse) {
   await signInToTab(page, warehouse, 'Counts');
-  await pressButton(page, 'New count');
+  await tapButton(page, 'New count');
   await expect(page.getByRole('button', { name: 'Choose what to count' })).toBeDisabled();
 }
 
 async function addToScope(page, buttonName, recordName) {
-  await pressButton(page, buttonName);
+  await tapButton(page, buttonName);
   await page.getByRole('checkbox', { name: recordName }).click();
-  await pressButton(page, 'Done');
+  await tapButton(page, 'Done');
 }
 
 test('acceptance check 10: approving 7 counted against 9 stores −2, sets stock to 7 and unfreezes', async ({
@@ -47,8 +44,8 @@ test('acceptance check 10: approving 7 counted against 9 stores −2, sets stock
   expect(await getBowlStock(warehouse)).toMatchObject({ qtyOnHand: 9, frozen: true });
   await expectAccessible(page);
 
-  await pressButton(page, 'Approve');
-  await pressButton(getDialog(page), 'Approve');
+  await tapButton(page, 'Approve');
+  await tapButton(getSheet(page), 'Approve');
 
   await expectText(page, 'Approved by Sara Lindqvist');
   expect(await warehouse.supervisor.get(`/counts/${count.id}`)).toMatchObject({
@@ -70,7 +67,7 @@ test('a new count shows beforehand what it freezes and which picks it holds up',
   await expectText(page, 'SO-1 (Omar Haddad)');
   await expectAccessible(page);
   expect(await getBowlStock(warehouse)).toMatchObject({ frozen: false });
-  await pressButton(page, 'Open count');
+  await tapButton(page, 'Open count');
 
   await expect(getLine(page, 'Cereal bowl')).toContainText('System9Counted–');
   expect(await getBowlStock(warehouse)).toMatchObject({ frozen: true });
@@ -83,9 +80,9 @@ test('operators who hold no pick in the scope are offered first', async ({ page,
   await scanCode(page, warehouse.bowlShelf.barcode);
   await expectText(page, 'Holds up 1 pick');
 
-  await pressButton(page, /^Assign to:/);
+  await tapButton(page, /^Assign to:/);
 
-  await expect(getDialog(page).getByRole('radio')).toHaveText([
+  await expect(getSheet(page).getByRole('radio')).toHaveText([
     /^Zoe Park/,
     /^Omar Haddad.*Has a pick here/,
     /^Leave unassigned/,
@@ -109,7 +106,7 @@ test('an unassigned count is assigned from its page', async ({ page, warehouse }
     await openCount(warehouse, { items: [warehouse.bowl], assigneeId: null }),
   );
 
-  await pressButton(page, 'Assign');
+  await tapButton(page, 'Assign');
   await chooseOption(page, 'Omar Haddad');
 
   await expectText(page, 'Round 1 · Omar Haddad');
@@ -123,11 +120,11 @@ test('a recount goes to another operator and keeps the earlier round in view', a
   const colleague = await warehouse.addUser('operator', { displayName: 'Zoe Park' });
   const count = await countBowls(warehouse, 7);
   await signInToTab(page, warehouse, 'Board');
-  await getCard(page, `Count · ${count.ref}`).click();
+  await tapCard(page, `Count · ${count.ref}`);
 
-  await pressButton(page, 'Recount');
+  await tapButton(page, 'Recount');
   await chooseAssignee(page, 'Zoe Park');
-  await pressButton(page, 'Start recount');
+  await tapButton(page, 'Start recount');
   await expectText(page, 'Round 2 · Zoe Park');
   await submitCount(colleague, await supervisor.get(`/counts/${count.id}`), [[bowlShelf, bowl, 9]]);
 
@@ -139,10 +136,10 @@ test('a count in review is cancelled without changing stock', async ({ page, war
   const count = await countBowls(warehouse, 7);
   await openCountPage(page, warehouse, count);
 
-  await pressButton(page, 'Cancel count');
-  await pressButton(getDialog(page), 'Cancel count');
+  await tapButton(page, 'Cancel count');
+  await tapButton(getSheet(page), 'Cancel count');
   await expectText(page, 'Cancelled by Sara Lindqvist');
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
   await openTab(page, 'Finished');
 
   await expect(getCard(page, count.ref)).toContainText('Cancelled');

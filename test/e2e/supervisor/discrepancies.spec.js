@@ -6,24 +6,21 @@ import {
   reportBrokenMug,
 } from '../../support/supervisorScenarios.js';
 import {
-  chooseAssignee,
   chooseOption,
-  expect,
-  expectAccessible,
   expectText,
   getCard,
-  getDialog,
-  getLine,
-  openTab,
-  pressButton,
-  signIn,
-  signInToTab,
-  test,
-} from './fixtures.js';
+  getSheet,
+  tapButton,
+  tapCard,
+} from '../support/controls.js';
+import { expect, expectAccessible, signIn } from '../support/fixtures.js';
+import { openTab, signInToTab } from '../support/navigation.js';
+import { test } from './fixtures.js';
+import { chooseAssignee, getLine } from './steps.js';
 
 async function openDiscrepancy(page, warehouse, title) {
   await signInToTab(page, warehouse, 'Discrepancies');
-  await getCard(page, title).click();
+  await tapCard(page, title);
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
 }
 
@@ -34,7 +31,7 @@ test('the bell and the tab’s badge count a new discrepancy live', async ({ pag
   await pickBowlsShort(warehouse);
 
   await expect(page.getByRole('tab', { name: 'Discrepancies' })).toContainText('1');
-  await pressButton(page, 'Alerts, 1 open');
+  await tapButton(page, 'Alerts, 1 open');
   await expect(getCard(page, 'Short pick · SO-1042')).toContainText(
     '3 × Cereal bowl · Shelf empty',
   );
@@ -46,7 +43,7 @@ test('discrepancies are filtered by type', async ({ page, warehouse }) => {
   await receiveMugsShort(warehouse);
   await signInToTab(page, warehouse, 'Discrepancies');
 
-  await pressButton(page, 'Type: All types');
+  await tapButton(page, 'Type: All types');
   await chooseOption(page, 'Short pick');
 
   await expect(getCard(page, 'Short')).toHaveText([/SO-1042/]);
@@ -56,19 +53,19 @@ test('resolving needs a note, which is kept under Resolved', async ({ page, ware
   await receiveMugsShort(warehouse);
   await openDiscrepancy(page, warehouse, 'Short · PO-2207');
 
-  await pressButton(page, 'Resolve with a note');
-  await pressButton(page, 'Mark resolved');
+  await tapButton(page, 'Resolve with a note');
+  await tapButton(page, 'Mark resolved');
   await expectText(page, 'Add a note that says how this was settled.');
   await page.getByLabel('Note', { exact: true }).fill('Two more on Friday.');
-  await pressButton(page, 'Supplier told');
+  await tapButton(page, 'Supplier told');
   await expectAccessible(page);
-  await pressButton(page, 'Mark resolved');
+  await tapButton(page, 'Mark resolved');
   await expectText(page, 'Resolved by Sara Lindqvist');
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 
   await expectText(page, 'Nothing to settle');
   await openTab(page, 'Resolved');
-  await getCard(page, 'Short · PO-2207').click();
+  await tapCard(page, 'Short · PO-2207');
   await expectText(page, 'Two more on Friday. Supplier told.');
 });
 
@@ -77,9 +74,9 @@ test('the location of a short pick is counted', async ({ page, warehouse }) => {
   await openDiscrepancy(page, warehouse, 'Short pick · SO-1042');
   await expectAccessible(page);
 
-  await getCard(page, 'Count this location').click();
-  await pressButton(page, 'Open count');
-  await getCard(page, 'Count of this location').click();
+  await tapCard(page, 'Count this location');
+  await tapButton(page, 'Open count');
+  await tapCard(page, 'Count of this location');
 
   await expect(getLine(page, 'Cereal bowl')).toContainText('System8');
   expect(await getStock(warehouse, warehouse.bowl, warehouse.bowlShelf)).toMatchObject({
@@ -93,9 +90,9 @@ test('the rest of a short pick is picked from another location', async ({ page, 
   await stockShelf(warehouse, warehouse.bowl, reserveShelf, 5);
   await openDiscrepancy(page, warehouse, 'Short pick · SO-1042');
 
-  await getCard(page, 'Pick the rest').click();
+  await tapCard(page, 'Pick the rest');
   await chooseAssignee(page, 'Omar Haddad');
-  await pressButton(page, 'Create pick');
+  await tapButton(page, 'Create pick');
 
   await expect(getCard(page, 'Pick for the rest')).toBeVisible();
   expect(await findActiveTask(warehouse, 'pick', sourceId)).toMatchObject({
@@ -116,10 +113,10 @@ for (const [outcome, expectedStatus] of [
     await openDiscrepancy(page, warehouse, 'Problem · SO-1039');
     await expectText(page, 'Handle snapped off');
 
-    await getCard(page, 'Write off').click();
+    await tapCard(page, 'Write off');
     await chooseOption(page, outcome);
     await expectAccessible(page);
-    await pressButton(getDialog(page), 'Write off');
+    await tapButton(getSheet(page), 'Write off');
 
     await expectText(page, 'Wrote off 1 × Stoneware mug');
     expect(await warehouse.supervisor.get(`/sales-orders/${sourceId}`)).toMatchObject({
@@ -133,12 +130,12 @@ test('a refused handover is accepted with its receiver', async ({ page, warehous
   const { sourceId } = await causeRefusedHandover(warehouse);
   await signIn(page, warehouse.supervisor);
   await getCard(page, 'Handover · SO-1036').filter({ hasText: 'Needs supervisor' }).click();
-  await pressButton(page, 'Open discrepancy');
+  await tapButton(page, 'Open discrepancy');
   await expectText(page, 'Handed over to Dana Cole');
   await expectAccessible(page);
 
-  await getCard(page, 'Accept the handover').click();
-  await pressButton(page, 'Accept');
+  await tapCard(page, 'Accept the handover');
+  await tapButton(page, 'Accept');
 
   await expectText(page, 'Accepted the handover to Dana Cole of Swift Parcels.');
   expect(await warehouse.supervisor.get(`/sales-orders/${sourceId}`)).toMatchObject({

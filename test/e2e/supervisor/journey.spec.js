@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { createWarehouse } from '../../../server/auth/accounts.js';
 import { createTestSession, createUniqueEmail } from '../../support/warehouse.js';
-import { printLabels, saveForm } from '../master-data/actions.js';
+import { printLabels, saveForm } from '../master-data/steps.js';
 import {
   confirmHandover,
   finishTask,
@@ -10,9 +10,11 @@ import {
   startTask,
   weighParcel,
 } from '../operator/steps.js';
+import { expectText, tapButton, tapCard } from '../support/controls.js';
 import { chooseFile } from '../support/files.js';
 import { expect, expectAccessible, signIn, test } from '../support/fixtures.js';
-import { chooseAssignee, expectText, getCard, openTab, pressButton } from './fixtures.js';
+import { openTab } from '../support/navigation.js';
+import { chooseAssignee } from './steps.js';
 
 const FILES = {
   Locations: ['Code,Zone', 'DOCK-1,staging', 'A-01-1,storage'],
@@ -31,45 +33,45 @@ async function createEmptyWarehouse(server) {
 }
 
 async function importFiles(page) {
-  await getCard(page, 'Import from a spreadsheet').click();
+  await tapCard(page, 'Import from a spreadsheet');
   for (const [kind, lines] of Object.entries(FILES)) {
-    await getCard(page, kind).click();
+    await tapCard(page, kind);
     await chooseFile(page, `${kind}.csv`, lines);
-    await pressButton(page, 'Import');
+    await tapButton(page, 'Import');
     await expectText(page, /^\d+ .* imported$/);
-    await pressButton(page, 'Back');
+    await tapButton(page, 'Back');
   }
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 }
 
 async function printAndClose(page) {
   const codes = await printLabels(page);
-  await pressButton(page, 'Close');
+  await tapButton(page, 'Close');
   return codes;
 }
 
 /** Follows a set-up step to its list, prints every label, and returns the codes read off them. */
 async function printAllLabels(page, stepName) {
-  await getCard(page, stepName).click();
-  await pressButton(page, 'Print labels');
-  await pressButton(page, 'Print all');
+  await tapCard(page, stepName);
+  await tapButton(page, 'Print labels');
+  await tapButton(page, 'Print all');
   const codes = await printAndClose(page);
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
   return codes;
 }
 
 async function addRecord(page, stepName, buttonName, valuesByLabel) {
-  await getCard(page, stepName).click();
-  await pressButton(page, buttonName);
+  await tapCard(page, stepName);
+  await tapButton(page, buttonName);
   await saveForm(page, valuesByLabel);
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 }
 
 async function releaseOrder(page, ref) {
-  await getCard(page, ref).click();
-  await pressButton(page, 'Release');
+  await tapCard(page, ref);
+  await tapButton(page, 'Release');
   await chooseAssignee(page, 'Mei Tanaka');
-  await pressButton(page, /^Release for/);
+  await tapButton(page, /^Release for/);
   await expectText(page, `${ref} assigned to Mei Tanaka`);
 }
 
@@ -79,7 +81,7 @@ async function runTask(phone, task, codes, beforeFinish) {
   await scanCodes(phone, codes);
   await beforeFinish?.();
   await finishTask(phone);
-  await pressButton(phone, 'My Tasks');
+  await tapButton(phone, 'My Tasks');
 }
 
 test('a new supervisor goes from an empty warehouse to a shipped order in the SQL views', async ({
@@ -117,20 +119,20 @@ test('a new supervisor goes from an empty warehouse to a shipped order in the SQ
   );
 
   await test.step('the purchase order is released, received and put away', async () => {
-    await getCard(page, 'Release an order').click();
+    await tapCard(page, 'Release an order');
     await releaseOrder(page, 'PO-1');
     await runTask(phone, { type: 'receive', ref: 'PO-1' }, [itemCode], () =>
       keyQuantity(phone, 10),
     );
     await runTask(phone, { type: 'putaway', ref: 'PO-1' }, [itemCode, shelfCode]);
     await expect(page.getByRole('img', { name: 'Put-away: Done' })).toBeVisible();
-    await pressButton(page, 'Back');
+    await tapButton(page, 'Back');
   });
 
   await test.step('the sales order is released, picked and packed', async () => {
     await openTab(page, 'Sales');
     await releaseOrder(page, 'SO-1');
-    await pressButton(page, 'Tote label');
+    await tapButton(page, 'Tote label');
     const [toteCode] = await printAndClose(page);
     await runTask(phone, { type: 'pick', ref: 'SO-1' }, [shelfCode, itemCode, itemCode]);
     await runTask(phone, { type: 'pack', ref: 'SO-1' }, [toteCode, itemCode, itemCode], () =>
@@ -139,10 +141,10 @@ test('a new supervisor goes from an empty warehouse to a shipped order in the SQ
   });
 
   await test.step('the parcel is handed over', async () => {
-    await pressButton(page, 'Parcel labels');
+    await tapButton(page, 'Parcel labels');
     const parcelLabels = await printAndClose(page);
     await startTask(phone, { type: 'handover', ref: 'SO-1' });
-    await pressButton(phone, 'Swift Parcels');
+    await tapButton(phone, 'Swift Parcels');
     await scanCodes(phone, parcelLabels);
     await confirmHandover(phone, 'Dana Cole');
     await expectText(page, /^Shipped$/);

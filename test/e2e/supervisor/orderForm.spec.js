@@ -1,28 +1,26 @@
 import { createItem, createSalesOrder } from '../../support/scenarios.js';
-import { WIDE_VIEWPORT } from '../support/viewports.js';
 import {
   chooseOption,
-  expect,
-  expectAccessible,
   expectText,
   getCard,
-  getDialog,
-  getLine,
-  openTab,
-  pressButton,
-  scanCode,
-  signInToTab,
-  test,
-} from './fixtures.js';
+  getSheet,
+  tapButton,
+  tapCard,
+} from '../support/controls.js';
+import { expect, expectAccessible, scanCode } from '../support/fixtures.js';
+import { openTab, signInToTab } from '../support/navigation.js';
+import { WIDE_VIEWPORT } from '../support/viewports.js';
+import { test } from './fixtures.js';
+import { getLine } from './steps.js';
 
 async function addItem(page, name) {
-  await pressButton(page, 'Add item');
+  await tapButton(page, 'Add item');
   await chooseOption(page, name);
 }
 
 async function startSalesOrder(page, warehouse) {
   await signInToTab(page, warehouse, 'Orders');
-  await pressButton(page, 'New order');
+  await tapButton(page, 'New order');
   await page.getByLabel('Reference').fill('SO-1');
   await page.getByLabel('Customer').fill('Harbour Cafe');
 }
@@ -38,7 +36,7 @@ test('a sales order is created by search, with available stock in view', async (
   await expectText(page, '9 available');
   await expectText(page, '3 short');
   await expectAccessible(page);
-  await pressButton(page, 'Save order');
+  await tapButton(page, 'Save order');
 
   await expect(getLine(page, 'Cereal bowl')).toContainText('Ordered12Available9');
   await expectAccessible(page);
@@ -49,7 +47,7 @@ test('scans add up on one line of a purchase order, by pack size', async ({ page
   await createItem(warehouse, { name: 'Tea towel', barcode: '9521234500124', barcodes });
   await signInToTab(page, warehouse, 'Orders');
   await openTab(page, 'Purchase');
-  await pressButton(page, 'New order');
+  await tapButton(page, 'New order');
   await page.getByLabel('Reference').fill('PO-1');
   await page.getByLabel('Supplier').fill('Linen Mill');
 
@@ -57,7 +55,7 @@ test('scans add up on one line of a purchase order, by pack size', async ({ page
   await scanCode(page, '9521234500124');
   await expect(page.getByLabel('Quantity of Tea towel')).toHaveValue('13');
   await expect(page.getByLabel('Supplier')).toHaveValue('Linen Mill');
-  await pressButton(page, 'Save order');
+  await tapButton(page, 'Save order');
 
   await expect(getLine(page, 'Tea towel')).toContainText('Expected13');
 });
@@ -68,7 +66,7 @@ test('in a wide window a saved order opens beside the list', async ({ page, ware
   await startSalesOrder(page, warehouse);
   await addItem(page, 'Cereal bowl');
 
-  await pressButton(page, 'Save order');
+  await tapButton(page, 'Save order');
 
   await expect(getCard(page, 'SO-1')).toBeVisible();
   await expect(getLine(page, 'Cereal bowl')).toContainText('Ordered1');
@@ -86,9 +84,9 @@ test('a scanned location adds no line', async ({ page, warehouse }) => {
 
 test('an empty form says what each field needs', async ({ page, warehouse }) => {
   await signInToTab(page, warehouse, 'Orders');
-  await pressButton(page, 'New order');
+  await tapButton(page, 'New order');
 
-  await pressButton(page, 'Save order');
+  await tapButton(page, 'Save order');
 
   await expect(page.getByRole('alert')).toHaveText([
     'Enter the order’s reference.',
@@ -102,7 +100,7 @@ test('a refused save shows the fault and keeps what was typed', async ({ page, w
   await startSalesOrder(page, warehouse);
   await addItem(page, 'Cereal bowl');
 
-  await pressButton(page, 'Save order');
+  await tapButton(page, 'Save order');
 
   await expectText(page, 'There is already a sales order SO-1.');
   await expect(page.getByLabel('Customer')).toHaveValue('Harbour Cafe');
@@ -112,9 +110,9 @@ test('a refused save shows the fault and keeps what was typed', async ({ page, w
 test('leaving a changed form asks first', async ({ page, warehouse }) => {
   await startSalesOrder(page, warehouse);
 
-  await pressButton(page, 'Back');
+  await tapButton(page, 'Back');
 
-  await expect(getDialog(page)).toContainText('Discard');
+  await expect(getSheet(page)).toContainText('Discard');
 });
 
 test('an open order is edited', async ({ page, warehouse }) => {
@@ -129,12 +127,12 @@ test('an open order is edited', async ({ page, warehouse }) => {
   );
   await signInToTab(page, warehouse, 'Orders');
 
-  await getCard(page, 'SO-1').click();
-  await pressButton(page, 'Edit order');
-  await pressButton(page, 'Remove Cereal bowl');
+  await tapCard(page, 'SO-1');
+  await tapButton(page, 'Edit order');
+  await tapButton(page, 'Remove Cereal bowl');
   await expect(page.getByLabel('Quantity of Stoneware mug')).toHaveValue('2');
   await page.getByLabel('Quantity of Stoneware mug').fill('5');
-  await pressButton(page, 'Save order');
+  await tapButton(page, 'Save order');
 
   await expect(getLine(page, 'Stoneware mug')).toContainText('Ordered5');
   const { lines } = await supervisor.get(`/sales-orders/${order.id}`);
@@ -150,13 +148,13 @@ test('an edit survives scrolling through a long order', async ({ page, warehouse
     { ref: 'SO-1' },
   );
   await signInToTab(page, warehouse, 'Orders');
-  await getCard(page, 'SO-1').click();
-  await pressButton(page, 'Edit order');
+  await tapCard(page, 'SO-1');
+  await tapButton(page, 'Edit order');
 
   await page.getByLabel('Quantity of Stoneware mug').first().fill('99');
   await scanCode(page, bowl.barcode);
   await expect(page.getByLabel('Quantity of Cereal bowl')).toBeInViewport();
-  await pressButton(page, 'Save order');
+  await tapButton(page, 'Save order');
 
   await expectText(page, 'SO-1 saved');
   const { lines } = await supervisor.get(`/sales-orders/${order.id}`);

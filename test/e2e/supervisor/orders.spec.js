@@ -7,28 +7,24 @@ import {
   releasePick,
 } from '../../support/scenarios.js';
 import { receiveMugsShort, shipMugs } from '../../support/supervisorScenarios.js';
-
-import { downloadFile } from '../support/files.js';
 import {
-  chooseAssignee,
   chooseOption,
-  expect,
-  expectAccessible,
   expectText,
   getCard,
-  getDialog,
-  getLine,
-  openTab,
-  pressButton,
-  scanCode,
-  signInToTab,
-  test,
-} from './fixtures.js';
+  getSheet,
+  tapButton,
+  tapCard,
+} from '../support/controls.js';
+import { downloadFile } from '../support/files.js';
+import { expect, expectAccessible, scanCode } from '../support/fixtures.js';
+import { openTab, signInToTab } from '../support/navigation.js';
+import { test } from './fixtures.js';
+import { chooseAssignee, getLine } from './steps.js';
 
 async function openOrder(page, warehouse, ref) {
   await signInToTab(page, warehouse, 'Orders');
   await openTab(page, ref.startsWith('PO') ? 'Purchase' : 'Sales');
-  await getCard(page, ref).click();
+  await tapCard(page, ref);
 }
 
 test('orders are searched and filtered by status', async ({ page, warehouse }) => {
@@ -39,7 +35,7 @@ test('orders are searched and filtered by status', async ({ page, warehouse }) =
   await signInToTab(page, warehouse, 'Orders');
 
   await page.getByLabel('Search orders').fill('deli');
-  await pressButton(page, 'Status: Any status');
+  await tapButton(page, 'Status: Any status');
   await chooseOption(page, 'Picking');
 
   await expect(getCard(page, 'SO-')).toHaveText([/SO-2/]);
@@ -53,13 +49,13 @@ test('a purchase order is released with an assignee, a priority and a due time',
   const order = await createPurchaseOrder(warehouse, [[warehouse.mug, 10]], { ref: 'PO-2207' });
   await openOrder(page, warehouse, 'PO-2207');
 
-  await pressButton(page, 'Release');
+  await tapButton(page, 'Release');
   await chooseAssignee(page, 'Omar Haddad');
   await chooseOption(page, 'Urgent');
-  await pressButton(page, 'Due: No due time');
-  await pressButton(page, 'In 1 hour');
+  await tapButton(page, 'Due: No due time');
+  await tapButton(page, 'In 1 hour');
   await expectAccessible(page);
-  await pressButton(page, 'Release for receiving');
+  await tapButton(page, 'Release for receiving');
 
   await expect(page.getByRole('img', { name: 'Receive: Now' })).toBeVisible();
   expect(await findActiveTask(warehouse, 'receive', order.id)).toMatchObject({
@@ -76,12 +72,12 @@ test('a shortage is shown by line, and what there is can be released', async ({
   const order = await createSalesOrder(warehouse, [[warehouse.bowl, 12]], { ref: 'SO-1' });
   await openOrder(page, warehouse, 'SO-1');
 
-  await pressButton(page, 'Release');
+  await tapButton(page, 'Release');
   await chooseAssignee(page, 'Omar Haddad');
-  await pressButton(page, 'Release for picking');
-  await expect(getLine(getDialog(page), 'Cereal bowl')).toContainText('Ordered12Available9Short3');
+  await tapButton(page, 'Release for picking');
+  await expect(getLine(getSheet(page), 'Cereal bowl')).toContainText('Ordered12Available9Short3');
   await expectAccessible(page);
-  await pressButton(page, 'Release what there is');
+  await tapButton(page, 'Release what there is');
 
   await expect(page.getByRole('img', { name: 'Pick: Now' })).toBeVisible();
   expect(await findActiveTask(warehouse, 'pick', order.id)).toMatchObject({
@@ -96,8 +92,8 @@ test('the balance of a short delivery is released', async ({ page, warehouse }) 
   await expect(getLine(page, 'Stoneware mug')).toContainText('Expected10Received8Variance−2');
   await expectAccessible(page);
 
-  await pressButton(page, 'Release balance');
-  await pressButton(page, 'Release for receiving');
+  await tapButton(page, 'Release balance');
+  await tapButton(page, 'Release for receiving');
 
   await expectText(page, 'Receive · PO-2207 is on the board');
   expect((await findActiveTask(warehouse, 'receive', sourceId)).lines).toMatchObject([
@@ -109,8 +105,8 @@ test('a short delivery is closed', async ({ page, warehouse }) => {
   await receiveMugsShort(warehouse);
   await openOrder(page, warehouse, 'PO-2207');
 
-  await pressButton(page, 'Close order');
-  await pressButton(getDialog(page), 'Close order');
+  await tapButton(page, 'Close order');
+  await tapButton(getSheet(page), 'Close order');
 
   await expectText(page, /^Closed$/);
 });
@@ -124,8 +120,8 @@ test('cancelling a released order cancels its task and frees its stock', async (
   await openOrder(page, warehouse, 'SO-1');
   await openTab(page, 'Tasks');
 
-  await pressButton(page, 'Cancel order');
-  await pressButton(getDialog(page), 'Cancel order');
+  await tapButton(page, 'Cancel order');
+  await tapButton(getSheet(page), 'Cancel order');
 
   await expect(getCard(page, 'Pick · SO-1')).toContainText('Cancelled');
   expect(await getStock(warehouse, mug, mugShelf)).toMatchObject({ qtyAvailable: 20 });
@@ -135,9 +131,9 @@ test('the balance of an order packed short is reordered', async ({ page, warehou
   await packOrder(warehouse, [[warehouse.bowl, 12]], { ref: 'SO-1', allowPartial: true });
   await openOrder(page, warehouse, 'SO-1');
 
-  await pressButton(page, 'Reorder the balance');
-  await pressButton(page, 'Create order');
-  await pressButton(page, 'Open the balance order');
+  await tapButton(page, 'Reorder the balance');
+  await tapButton(page, 'Create order');
+  await tapButton(page, 'Open the balance order');
 
   await expect(page.getByRole('heading', { name: 'SO-1-B' })).toBeVisible();
   await expect(getLine(page, 'Cereal bowl')).toContainText('Ordered3');
@@ -163,13 +159,13 @@ test('a scanned parcel label finds its handover', async ({ page, warehouse }) =>
   const { details } = await shipMugs(warehouse);
   await shipMugs(warehouse, { ref: 'SO-2', courierName: 'City Cargo' });
   await signInToTab(page, warehouse, 'More');
-  await getCard(page, 'Handovers').click();
+  await tapCard(page, 'Handovers');
   await expect(getCard(page, 'City Cargo')).toBeVisible();
   await expectAccessible(page);
 
   await scanCode(page, details.parcels[1].label);
   await expect(getCard(page, 'City Cargo')).toBeHidden();
-  await getCard(page, 'Swift Parcels').click();
+  await tapCard(page, 'Swift Parcels');
 
   await expectText(page, '2 parcels · 3.6 kg');
   await expectAccessible(page);
