@@ -3,6 +3,7 @@ import {
   createLocation,
   createPurchaseOrder,
   createSalesOrder,
+  ensureStaging,
   openCount,
   packOrder,
   releasePick,
@@ -26,6 +27,7 @@ afterAll(() => server.stop());
 
 beforeEach(async () => {
   warehouse = await createTestWarehouse(server);
+  await ensureStaging(warehouse);
   const barcodes = [{ code: 'MUG-CASE', packQty: 12 }];
   mug = await createItem(warehouse, { sku: 'MUG', barcode: '9521234500124', barcodes });
   shelf = await createLocation(warehouse, { code: 'B-04-2' });
