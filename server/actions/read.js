@@ -27,7 +27,8 @@ const lockTask = definePreparedStatement('lock_task', db =>
 );
 
 // A statement of its own, so that it sees what was committed while the lock was awaited. Each
-// LIMIT keeps its look-up a probe of the whole primary key, whatever the table's statistics say.
+// LIMIT keeps its look-up a probe of the whole primary key, whatever the table's statistics say,
+// and the subquery hides the user id from the planner, which would otherwise plan every call anew.
 const readState = definePreparedStatement('read_task_state', db =>
   db
     .select({
@@ -35,7 +36,8 @@ const readState = definePreparedStatement('read_task_state', db =>
       storedAnswers: sql`(
         select json_agg(answer) from json_array_elements_text(${sql.placeholder('uuids')}), lateral (
           select uuid, fingerprint, status, body from requests
-          where user_id = ${sql.placeholder('userId')} and uuid = value::uuid limit 1
+          where user_id = (select ${sql.placeholder('userId')}::uuid) and uuid = value::uuid
+          limit 1
         ) as answer
       )`,
       codes: sql`(

@@ -1,9 +1,27 @@
+import { Socket } from 'node:net';
 import { userInfo } from 'node:os';
 import { drizzle } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 const connectionsByClient = new WeakMap();
+
+/** Sends the queries of one tick in one system call, where node-postgres makes one for each. */
+class CoalescingSocket extends Socket {
+  #isFlushScheduled = false;
+
+  write(...args) {
+    if (!this.#isFlushScheduled) {
+      this.#isFlushScheduled = true;
+      this.cork();
+      process.nextTick(() => {
+        this.#isFlushScheduled = false;
+        this.uncork();
+      });
+    }
+    return super.write(...args);
+  }
+}
 
 function wrapClient(client) {
   return drizzle({ client, casing: 'snake_case' });
@@ -26,6 +44,7 @@ export function openDatabase(databaseUrl, { poolSize = 10, logger } = {}) {
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
     pipeline: true,
+    stream: () => new CoalescingSocket(),
   });
   pool.on('error', error => logger?.warn({ err: error }, 'idle database connection lost'));
   // A checked-out client rejects its queries and also emits 'error', which is fatal if unhandled.
