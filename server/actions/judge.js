@@ -79,7 +79,7 @@ export function judgeSegment(actor, state, commands) {
     const { verdict, effects, isConflict } = outcome;
     const answer = buildAnswer(action, outcome, isConflict);
     const refusedAction =
-      isConflict && !isDeviceRefusal(action) ? { task, action, verdict, findCode } : undefined;
+      isConflict && action.deviceResult === 'ok' ? { task, action, verdict, findCode } : undefined;
     // The conflict applies at once to the rest of the segment.
     task = refusedAction ? addRefusal(outcome.task, refusedAction) : outcome.task;
     steps.push({ action, fingerprint, verdict, effects, answer, refusedAction });

@@ -57,8 +57,7 @@ const readContent = definePreparedStatement('read_task_content', db =>
 );
 
 function listCodeKeys({ code, parcels = [] }) {
-  const keys = [code, ...parcels.map(parcel => parcel.label)].flatMap(getScanKeys);
-  return keys.filter(key => key.isWellFormed());
+  return [code, ...parcels.map(parcel => parcel.label)].flatMap(getScanKeys);
 }
 
 /** Start and Finish answer with the whole task, so they never use the cache. */

@@ -20,8 +20,13 @@ function parseParams(schema, request) {
   return result.data;
 }
 
+/** A parameter with an empty value counts as left out. */
 function parseQuery({ query: schema, acceptsBinaryText }, request) {
-  return schema ? parseInput(schema, request.query, { status: 400, acceptsBinaryText }) : {};
+  if (!schema) {
+    return {};
+  }
+  const parameters = Object.entries(request.query).filter(([, value]) => value !== '');
+  return parseInput(schema, Object.fromEntries(parameters), { status: 400, acceptsBinaryText });
 }
 
 function parseBody({ body: schema, acceptsBinaryText }, json) {
