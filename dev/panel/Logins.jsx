@@ -1,11 +1,8 @@
 import { ROLE_LABELS } from '@shelfhand/domain/vocabulary.js';
 import { useState } from 'react';
+import { getInitials } from '../../src/utils/text.js';
 import { DEMO_USERS } from '../demo/people.js';
 import { openSession } from './sessions.js';
-
-function getInitials(name) {
-  return name.match(/\b\w/g).join('');
-}
 
 export function Logins({ isDisabled, signedInEmail, onSession }) {
   const [isPending, setIsPending] = useState(false);

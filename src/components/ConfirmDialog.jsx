@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useAsyncAction } from '../hooks/useAsyncAction.js';
 import { Button } from './Button.jsx';
 import { Notice } from './Notice.jsx';
 import { Sheet } from './Sheet.jsx';
@@ -14,36 +14,25 @@ function OpenConfirmDialog({
   onClose,
   children,
 }) {
-  const [isPending, setIsPending] = useState(false);
-  const [errorMessage, setErrorMessage] = useState(null);
-
-  async function handleConfirm() {
-    setIsPending(true);
-    setErrorMessage(null);
-    try {
-      await onConfirm();
-      onClose();
-    } catch (error) {
-      setErrorMessage(error.message);
-    } finally {
-      setIsPending(false);
-    }
-  }
+  const confirmation = useAsyncAction(async () => {
+    await onConfirm();
+    onClose();
+  });
 
   return (
     <Sheet
       visible
       title={title}
       onClose={onClose}
-      notice={errorMessage ? <Notice tone="bad">{errorMessage}</Notice> : null}
+      notice={confirmation.error && <Notice tone="bad">{confirmation.error.message}</Notice>}
       footer={
         <>
           <Button label={cancelLabel} variant="outline" onPress={onClose} />
           <Button
             label={confirmLabel}
             variant={destructive ? 'danger' : 'primary'}
-            loading={isPending}
-            onPress={handleConfirm}
+            loading={confirmation.isPending}
+            onPress={confirmation.run}
           />
         </>
       }

@@ -1,6 +1,8 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import Svg, { Circle, G, Path, Rect } from 'react-native-svg';
 import { useColors } from '../theme/index.js';
+
+const SHORT_WINDOW_HEIGHT = 600;
 
 function Stroke({ d, color = 'primary', width = 3, fill }) {
   const colors = useColors();
@@ -131,10 +133,11 @@ const DRAWINGS = {
 
 /** The small illustration of an empty or failed state. */
 export function Drawing({ name }) {
+  const scale = useWindowDimensions().height < SHORT_WINDOW_HEIGHT ? 0.7 : 1;
   const colors = useColors();
   return (
     <View aria-hidden>
-      <Svg width={160} height={116} viewBox="0 0 160 116">
+      <Svg width={160 * scale} height={116 * scale} viewBox="0 0 160 116">
         <Circle cx={80} cy={55} r={52} fill={colors.neutralTint} />
         <Stroke d="M22 106h116M8 106h6M146 106h6" color="outline" />
         {DRAWINGS[name]}

@@ -117,7 +117,7 @@ function DueTimeSheet({ initialValue, onSelect, onClose }) {
 }
 
 /** Chooses an instant in the warehouse's time zone. `value` is an ISO string, or null for none. */
-export function DueTimeField({ label = 'Due', value, onChange, ...props }) {
+export function DueTimeField({ value, onChange, ...props }) {
   const { formatDateTime } = useDates();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -130,7 +130,7 @@ export function DueTimeField({ label = 'Due', value, onChange, ...props }) {
     <>
       <PickerField
         {...props}
-        label={label}
+        label="Due"
         icon={Clock}
         text={value && formatDateTime(value)}
         placeholder="No due time"

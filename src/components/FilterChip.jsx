@@ -21,7 +21,7 @@ export function FilterChip({ label, options, value, onChange }) {
         title={label}
         options={options}
         value={selectedOption.value}
-        onSelect={nextValue => onChange(nextValue)}
+        onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -10,16 +10,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBadgeCounts } from '../hooks/useBadgeCounts.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { useSession } from '../hooks/useSession.js';
-import { createStyles, radius, sizes, spacing } from '../theme/index.js';
+import { createStyles, MAX_HEADER_FONT_SCALE, radius, sizes, spacing } from '../theme/index.js';
 import { ContentColumn } from './ContentColumn.jsx';
 import { Icon } from './Icon.jsx';
 import { IconButton } from './IconButton.jsx';
+import { OfflineBanner } from './sync/OfflineBanner.jsx';
 import { SyncIndicator } from './sync/SyncIndicator.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
 import { WarehouseSheet } from './WarehouseSheet.jsx';
-
-const MAX_FONT_SCALE = 1.4;
 
 function WarehouseSwitch() {
   const styles = useStyles();
@@ -32,7 +31,7 @@ function WarehouseSwitch() {
         weight="semibold"
         color="onHeader"
         numberOfLines={1}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
         style={styles.warehouseName}
       >
         {warehouse.name}
@@ -86,8 +85,7 @@ function SupervisorActions() {
   );
 }
 
-/** The header of a tab screen. `children` are the StatTiles that overlap its lower edge. */
-export function HomeHeader({ title, subtitle, children }) {
+function HeaderPanel({ title, subtitle, children }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { role } = useSession();
@@ -108,7 +106,7 @@ export function HomeHeader({ title, subtitle, children }) {
               role="heading"
               variant="display"
               color="onHeader"
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
             >
               {title}
             </Text>
@@ -116,7 +114,7 @@ export function HomeHeader({ title, subtitle, children }) {
               <Text
                 variant="secondary"
                 color="onHeaderMuted"
-                maxFontSizeMultiplier={MAX_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
               >
                 {subtitle}
               </Text>
@@ -131,7 +129,20 @@ export function HomeHeader({ title, subtitle, children }) {
   );
 }
 
+/** The header of a tab screen. `children` are the StatTiles that overlap its lower edge. */
+export function HomeHeader(props) {
+  const styles = useStyles();
+  const { role } = useSession();
+  return (
+    <>
+      <HeaderPanel {...props} />
+      {role === 'supervisor' && <OfflineBanner rounded style={styles.banner} />}
+    </>
+  );
+}
+
 const useStyles = createStyles(colors => ({
+  banner: { marginTop: spacing.sm, marginHorizontal: spacing.lg },
   background: {
     position: 'absolute',
     top: 0,

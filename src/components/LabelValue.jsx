@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { spacing } from '../theme/index.js';
 import { Text } from './Text.jsx';
 
@@ -11,16 +12,22 @@ export function LabelValue({
   style,
   ...props
 }) {
+  const hasLargeText = useHasLargeText();
+  const isInline = inline && !hasLargeText;
   return (
-    <View accessible {...props} style={[inline && styles.inline, style]}>
-      <Text variant={inline ? 'secondary' : 'caption'} color="muted">
+    <View accessible {...props} style={[isInline && styles.inline, style]}>
+      <Text
+        variant={inline ? 'secondary' : 'caption'}
+        color="muted"
+        style={isInline && styles.inlineLabel}
+      >
         {label}
       </Text>
       <Text
         variant={large ? 'headline' : 'body'}
         weight={large ? 'bold' : 'semibold'}
         color={color}
-        style={inline && styles.inlineValue}
+        style={isInline && styles.inlineValue}
       >
         {value}
       </Text>
@@ -30,5 +37,6 @@ export function LabelValue({
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.lg },
+  inlineLabel: { maxWidth: '60%' },
   inlineValue: { flex: 1, textAlign: 'right' },
 });

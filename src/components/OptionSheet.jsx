@@ -1,35 +1,16 @@
-import { Button } from './Button.jsx';
-import { EmptyState } from './EmptyState.jsx';
 import { OptionRow } from './OptionRow.jsx';
 import { Sheet } from './Sheet.jsx';
 import { Stack } from './Stack.jsx';
 
-/** Chooses among a few `options`. An array `value` allows several, and keeps the sheet open. */
-export function OptionSheet({
-  visible,
-  title,
-  options,
-  value,
-  onSelect,
-  onClose,
-  emptyMessage = 'There is nothing to choose from.',
-}) {
-  const isMultiple = Array.isArray(value);
-
+/** Chooses one of a few `options`. */
+export function OptionSheet({ visible, title, options, value, onSelect, onClose }) {
   function selectOption(option) {
-    onSelect(option.value, option);
-    if (!isMultiple) {
-      onClose();
-    }
+    onSelect(option.value);
+    onClose();
   }
 
   return (
-    <Sheet
-      visible={visible}
-      title={title}
-      onClose={onClose}
-      footer={isMultiple && <Button label="Done" onPress={onClose} />}
-    >
+    <Sheet visible={visible} title={title} onClose={onClose}>
       <Stack gap="sm">
         {options.map(option => (
           <OptionRow
@@ -39,7 +20,6 @@ export function OptionSheet({
             onPress={() => selectOption(option)}
           />
         ))}
-        {options.length === 0 && <EmptyState drawing="search" message={emptyMessage} />}
       </Stack>
     </Sheet>
   );

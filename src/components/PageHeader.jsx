@@ -3,19 +3,35 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useContext } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createStyles, sizes, spacing } from '../theme/index.js';
+import { useSession } from '../hooks/useSession.js';
+import { createStyles, MAX_HEADER_FONT_SCALE, sizes, spacing } from '../theme/index.js';
 import { ContentColumn } from './ContentColumn.jsx';
 import { IconButton } from './IconButton.jsx';
 import { IsDetailPaneContext } from './SplitView.jsx';
+import { OfflineBanner } from './sync/OfflineBanner.jsx';
 import { Text } from './Text.jsx';
 
-const MAX_FONT_SCALE = 1.4;
+function BandText(props) {
+  return (
+    <Text
+      variant="label"
+      color="onSolid"
+      numberOfLines={1}
+      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+      {...props}
+    />
+  );
+}
 
-/** The two-tier header: a navy title bar over an optional slate band. */
-export function PageHeader({ title, bandLeft, bandRight, actions, onBack }) {
+/**
+ * The two-tier header: a navy title bar over an optional slate band. Every supervisor screen needs
+ * the network, so for that role it also carries the offline banner.
+ */
+export function PageHeader({ title, bandLeft, bandRight, actions }) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const navigation = useNavigation();
+  const { role } = useSession();
   const isDetailPane = useContext(IsDetailPaneContext);
   return (
     <View style={[styles.header, { paddingTop: insets.top }]}>
@@ -25,7 +41,7 @@ export function PageHeader({ title, bandLeft, bandRight, actions, onBack }) {
             icon={ArrowLeft}
             label="Back"
             color="onHeader"
-            onPress={onBack ?? (() => navigation.goBack())}
+            onPress={() => navigation.goBack()}
           />
         )}
         <Text
@@ -33,8 +49,8 @@ export function PageHeader({ title, bandLeft, bandRight, actions, onBack }) {
           variant="title"
           color="onHeader"
           numberOfLines={2}
-          maxFontSizeMultiplier={MAX_FONT_SCALE}
-          style={styles.fill}
+          maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+          style={styles.title}
         >
           {title}
         </Text>
@@ -43,27 +59,12 @@ export function PageHeader({ title, bandLeft, bandRight, actions, onBack }) {
       {bandLeft || bandRight ? (
         <View style={styles.band}>
           <ContentColumn style={styles.bandContent}>
-            <Text
-              variant="label"
-              color="onSolid"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.fill}
-            >
-              {bandLeft}
-            </Text>
-            <Text
-              variant="label"
-              color="onSolid"
-              numberOfLines={1}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.bandRight}
-            >
-              {bandRight}
-            </Text>
+            <BandText style={styles.fill}>{bandLeft}</BandText>
+            <BandText style={styles.bandRight}>{bandRight}</BandText>
           </ContentColumn>
         </View>
       ) : null}
+      {role === 'supervisor' && !isDetailPane && <OfflineBanner />}
     </View>
   );
 }
@@ -78,6 +79,7 @@ const useStyles = createStyles(colors => ({
   },
   paneBar: { paddingLeft: spacing.lg },
   fill: { flex: 1 },
+  title: { flex: 1, marginRight: spacing.xs },
   band: { backgroundColor: colors.slate },
   bandContent: {
     flexDirection: 'row',

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useHasLargeText } from '../hooks/useHasLargeText.js';
 import { radius, spacing } from '../theme/index.js';
 import { Badge } from './Badge.jsx';
 import { Button } from './Button.jsx';
@@ -26,6 +27,7 @@ export function RecordCard({
   children,
   ...props
 }) {
+  const hasLargeText = useHasLargeText();
   const isCheckbox = typeof checked === 'boolean';
   const Body = props.onPress ? Touchable : View;
   return (
@@ -37,16 +39,16 @@ export function RecordCard({
       >
         <Row gap="md">
           {isCheckbox && <SelectionMark checked={checked} />}
-          {icon && <IconTile icon={icon} tone={tone} />}
+          {icon && !hasLargeText && <IconTile icon={icon} tone={tone} />}
           <View style={styles.summary}>
             <View style={styles.titleRow}>
-              <Text variant="subtitle" numberOfLines={2} style={styles.title}>
+              <Text variant="subtitle" numberOfLines={hasLargeText ? 6 : 3} style={styles.title}>
                 {title}
               </Text>
               {badge && <Badge {...badge} />}
             </View>
             {subtitle ? (
-              <Text variant="secondary" numberOfLines={3}>
+              <Text variant="secondary" numberOfLines={hasLargeText ? 8 : 4}>
                 {subtitle}
               </Text>
             ) : null}

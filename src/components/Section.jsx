@@ -8,7 +8,7 @@ import { Text } from './Text.jsx';
 export function Section({ title, action, style, children }) {
   return (
     <Stack style={[styles.section, style]}>
-      <Row>
+      <Row wrap>
         <Text role="heading" variant="strong" style={styles.title}>
           {title}
         </Text>
@@ -21,6 +21,6 @@ export function Section({ title, action, style, children }) {
 
 const styles = StyleSheet.create({
   section: { marginTop: spacing.sm },
-  title: { flex: 1 },
-  action: { marginVertical: -spacing.md, marginRight: -spacing.sm },
+  title: { flexGrow: 1, flexShrink: 1 },
+  action: { marginVertical: -spacing.md, marginHorizontal: -spacing.sm },
 });

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { OptionSheet } from './OptionSheet.jsx';
 import { PickerField } from './PickerField.jsx';
 
-export function SelectField({ options, value, onChange, emptyMessage, ...props }) {
+export function SelectField({ options, value, onChange, ...props }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
@@ -16,8 +16,8 @@ export function SelectField({ options, value, onChange, emptyMessage, ...props }
         title={props.label}
         options={options}
         value={value}
-        emptyMessage={emptyMessage}
-        onSelect={nextValue => onChange(nextValue)}
+
+        onSelect={onChange}
         onClose={() => setIsOpen(false)}
       />
     </>

@@ -1,8 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import {
   Animated,
   Easing,
+  Keyboard,
   KeyboardAvoidingView,
   Platform,
   Pressable,
@@ -14,8 +15,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBrowserBack } from '../hooks/useBrowserBack.js';
 import { useIsWide } from '../hooks/useIsWide.js';
 import { ScanLayer } from '../scanning/ScanProvider.jsx';
-import { createStyles, radius, sizes, spacing } from '../theme/index.js';
+import { createStyles, MAX_HEADER_FONT_SCALE, radius, sizes, spacing } from '../theme/index.js';
 import { ButtonRow } from './ButtonRow.jsx';
+import { DoubleTapGuard } from './DoubleTapGuard.jsx';
 import { IconButton } from './IconButton.jsx';
 import { Overlay } from './Overlay.jsx';
 import { SCROLL_PROPS } from './scrollProps.js';
@@ -39,6 +41,13 @@ function useEntranceOffset() {
   return offset;
 }
 
+/** KeyboardAvoidingView misses a keyboard that opened before it mounted, which would cover the sheet. */
+function dismissOpenKeyboard() {
+  if (Keyboard.isVisible()) {
+    Keyboard.dismiss();
+  }
+}
+
 function SheetPanel({
   title,
   onClose,
@@ -53,6 +62,7 @@ function SheetPanel({
   const isWide = useIsWide();
   const translateY = useEntranceOffset();
   useBrowserBack(onClose);
+  useLayoutEffect(dismissOpenKeyboard, []);
   return (
     <KeyboardAvoidingView
       behavior="padding"
@@ -60,7 +70,11 @@ function SheetPanel({
       style={styles.scrim}
     >
       <View
-        style={[styles.stage, isWide && styles.wideStage, { paddingTop: insets.top + spacing.xl }]}
+        style={[
+          styles.container,
+          isWide && styles.wideContainer,
+          { paddingTop: insets.top + spacing.xl },
+        ]}
       >
         <Animated.View
           accessibilityViewIsModal
@@ -73,7 +87,13 @@ function SheetPanel({
           ]}
         >
           <View style={styles.header}>
-            <Text role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+            <Text
+              role="heading"
+              variant="title"
+              numberOfLines={3}
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+              style={styles.fill}
+            >
               {title}
             </Text>
             <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
@@ -93,6 +113,7 @@ function SheetPanel({
             <View style={styles.footer}>
               {notice}
               <ButtonRow>{footer}</ButtonRow>
+              <DoubleTapGuard />
             </View>
           ) : null}
         </Animated.View>
@@ -123,8 +144,8 @@ export function Sheet({ visible, opensSystemDialog, ...props }) {
 
 const useStyles = createStyles(colors => ({
   scrim: { flex: 1, backgroundColor: colors.scrim },
-  stage: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  wideStage: { justifyContent: 'center', paddingBottom: spacing.xl },
+  container: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
+  wideContainer: { justifyContent: 'center', paddingBottom: spacing.xl },
   panel: {
     zIndex: 1,
     flexShrink: 1,

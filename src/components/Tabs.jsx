@@ -1,5 +1,5 @@
 import { ScrollView, View } from 'react-native';
-import { createStyles, sizes, spacing } from '../theme/index.js';
+import { createStyles, MAX_HEADER_FONT_SCALE, sizes, spacing } from '../theme/index.js';
 import { Badge } from './Badge.jsx';
 import { Text } from './Text.jsx';
 import { Touchable } from './Touchable.jsx';
@@ -25,7 +25,12 @@ export function Tabs({ options, value, onChange, style }) {
               onPress={() => onChange(option.value)}
               style={[styles.tab, isSelected && styles.selected]}
             >
-              <Text weight="semibold" color={isSelected ? 'heading' : 'muted'} style={styles.label}>
+              <Text
+                weight="semibold"
+                color={isSelected ? 'heading' : 'muted'}
+                maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+                style={styles.label}
+              >
                 {option.label}
               </Text>
               {option.count > 0 && <Badge label={option.count} />}
@@ -48,7 +53,7 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     gap: 6,
     paddingTop: 3,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: 6,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },

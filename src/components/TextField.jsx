@@ -17,7 +17,6 @@ export function TextField({
   style,
   boxStyle,
   inputStyle,
-  onFocus,
   onBlur,
   ...props
 }) {
@@ -27,10 +26,7 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   const inputProps = useScanGuard({
     ...props,
-    onFocus(event) {
-      setIsFocused(true);
-      onFocus?.(event);
-    },
+    onFocus: () => setIsFocused(true),
     onBlur(event) {
       setIsFocused(false);
       onBlur?.(event);

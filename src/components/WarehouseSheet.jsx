@@ -14,7 +14,7 @@ export function WarehouseSheet({ visible, onClose }) {
         description: ROLE_LABELS[role],
       }))}
       value={warehouse.id}
-      onSelect={warehouseId => switchWarehouse(warehouseId)}
+      onSelect={switchWarehouse}
       onClose={onClose}
     />
   );

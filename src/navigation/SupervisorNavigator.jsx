@@ -1,19 +1,7 @@
 import { useIsWide } from '../hooks/useIsWide.js';
-import { ConnectPhoneScreen } from '../screens/server-address/ConnectPhoneScreen.jsx';
-import { auditScreens } from '../screens/supervisor/audit/screens.js';
-import { boardScreens } from '../screens/supervisor/board/screens.js';
-import { moreScreens } from '../screens/supervisor/more/screens.js';
-import { transferScreens } from '../screens/supervisor/transfer/screens.js';
+import { supervisorScreens } from '../screens/supervisor/screens.js';
 import { SUPERVISOR_TABS } from './tabs.js';
 import { WarehouseNavigator } from './WarehouseNavigator.jsx';
-
-const SUPERVISOR_SCREENS = {
-  ...boardScreens,
-  ...moreScreens,
-  ...transferScreens,
-  ...auditScreens,
-  ConnectPhone: ConnectPhoneScreen,
-};
 
 // A default export, as React.lazy requires.
 export default function SupervisorNavigator() {
@@ -21,7 +9,7 @@ export default function SupervisorNavigator() {
   return (
     <WarehouseNavigator
       tabs={SUPERVISOR_TABS}
-      roleScreens={SUPERVISOR_SCREENS}
+      roleScreens={supervisorScreens}
       hasSideRail={isWide}
     />
   );

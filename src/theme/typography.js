@@ -3,6 +3,9 @@ import { Platform } from 'react-native';
 // Only a browser takes a fallback, which it shows while a weight is loading.
 const FONT_FAMILY = Platform.OS === 'web' ? 'Inter, system-ui, sans-serif' : 'Inter';
 
+/** Limits text in headers and tabs, which do not scroll, so that the content keeps its room. */
+export const MAX_HEADER_FONT_SCALE = 1.4;
+
 export const fontWeights = {
   regular: '400',
   medium: '500',

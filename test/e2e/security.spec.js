@@ -127,7 +127,7 @@ test.describe('the audit trail', () => {
   });
 
   test('is searched by text', async ({ page }) => {
-    await page.getByPlaceholder('Search by person, order or item').fill('swift');
+    await page.getByLabel('Search by person, order or item').fill('swift');
 
     await expect(getRevocation(page)).toBeHidden();
     await expect(page.getByText('Swift Parcels')).toBeVisible();

@@ -55,7 +55,12 @@ export function PaperPicker({ kind, value, onChange, startIndex, labelCount }) {
             startIndex={paper === value ? startIndex : 0}
             labelCount={labelCount}
           />
-          <Text variant="label" color={paper === value ? 'heading' : 'muted'} align="center">
+          <Text
+            variant="label"
+            color={paper === value ? 'heading' : 'muted'}
+            align="center"
+            maxFontSizeMultiplier={1.4}
+          >
             {label}
           </Text>
         </Touchable>

@@ -2,6 +2,7 @@ import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDownload } from '../../hooks/useDownload.js';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useSettings } from '../../hooks/useSettings.js';
 import { Button } from '../Button.jsx';
 import { Notice } from '../Notice.jsx';
@@ -21,6 +22,7 @@ function useLabelPaper() {
 }
 
 function OpenSheet({ request: { kind, ...subject }, onClose }) {
+  const hasLargeText = useHasLargeText();
   const { openPdf } = useDownload();
   const [paper, setPaper] = useLabelPaper();
   const [texts, setTexts] = useState(INITIAL_TEXTS);
@@ -57,8 +59,14 @@ function OpenSheet({ request: { kind, ...subject }, onClose }) {
   );
 
   return (
-    <Sheet visible opensSystemDialog title={title} onClose={onClose} footer={footer}>
-      {status.error && <Notice tone="bad">{status.error.message}</Notice>}
+    <Sheet
+      visible
+      opensSystemDialog
+      title={title}
+      onClose={onClose}
+      notice={status.error && <Notice tone="bad">{status.error.message}</Notice>}
+      footer={footer}
+    >
       <PaperPicker
         kind={kind}
         value={paper}
@@ -77,7 +85,7 @@ function OpenSheet({ request: { kind, ...subject }, onClose }) {
             onChangeText={text => setTexts({ ...texts, [field.name]: text })}
             inputMode="numeric"
             selectTextOnFocus
-            style={styles.field}
+            style={hasLargeText ? styles.fullWidthField : styles.field}
           />
         ))}
       </Row>
@@ -92,4 +100,5 @@ export function PrintLabelsSheet({ visible, request, onClose }) {
 
 const styles = StyleSheet.create({
   field: { flexGrow: 1, flexBasis: 130 },
+  fullWidthField: { width: '100%' },
 });

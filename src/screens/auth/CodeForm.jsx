@@ -6,8 +6,8 @@ import { Row } from '../../components/Row.jsx';
 import { Text } from '../../components/Text.jsx';
 import { TextField } from '../../components/TextField.jsx';
 import { showToast } from '../../components/toast.jsx';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { getFont, spacing } from '../../theme/index.js';
-import { useAsyncAction } from './useAsyncAction.js';
 
 const RESEND_DELAY_MS = 30_000;
 const REFUSAL_CODES = ['wrong_code', 'code_expired'];

@@ -6,8 +6,8 @@ import { Button } from '../../components/Button.jsx';
 import { Notice } from '../../components/Notice.jsx';
 import { Text } from '../../components/Text.jsx';
 import { TextField } from '../../components/TextField.jsx';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
-import { useAsyncAction } from './useAsyncAction.js';
 
 export function EmailForm({ email, onChangeEmail, onRequestCode, onUsePasskey }) {
   const { passkeys } = usePlatform();

@@ -16,6 +16,7 @@ import { OfflineBanner } from '../../components/sync/OfflineBanner.jsx';
 import { SignOutButton } from '../../components/sync/SignOutButton.jsx';
 import { Text } from '../../components/Text.jsx';
 import { WarehouseSheet } from '../../components/WarehouseSheet.jsx';
+import { useHasLargeText } from '../../hooks/useHasLargeText.js';
 import { useRequestContext } from '../../hooks/useRequestContext.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useSettings } from '../../hooks/useSettings.js';
@@ -34,13 +35,16 @@ function describeScanSettings({ scanMode, vibration, sound }) {
 function IdentityCard() {
   const styles = useStyles();
   const { user, role } = useSession();
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.identity}>
-      <View aria-hidden style={styles.avatar}>
-        <Text variant="headline" color="onAccent" maxFontSizeMultiplier={1.2}>
-          {getInitials(user.displayName)}
-        </Text>
-      </View>
+      {!hasLargeText && (
+        <View aria-hidden style={styles.avatar}>
+          <Text variant="headline" color="onAccent" maxFontSizeMultiplier={1.2}>
+            {getInitials(user.displayName)}
+          </Text>
+        </View>
+      )}
       <View style={styles.names}>
         <Text variant="title">{user.displayName}</Text>
         <Text variant="secondary">{user.email}</Text>
@@ -77,7 +81,7 @@ export function ProfileScreen({ navigation }) {
   const Header = role === 'operator' ? HomeHeader : PageHeader;
   return (
     <Screen header={<Header title="Profile" />} contentStyle={styles.content}>
-      <OfflineBanner rounded />
+      {role === 'operator' && <OfflineBanner rounded />}
       <IdentityCard />
       <MenuGroup>
         <WarehouseRow />

@@ -10,11 +10,11 @@ import { Sheet } from '../../components/Sheet.jsx';
 import { Text } from '../../components/Text.jsx';
 import { showToast } from '../../components/toast.jsx';
 import { useApiClient } from '../../hooks/useApiClient.js';
+import { useAsyncAction } from '../../hooks/useAsyncAction.js';
 import { usePlatform } from '../../hooks/usePlatform.js';
 import { useSession } from '../../hooks/useSession.js';
 import { useWrite } from '../../hooks/useWrite.js';
 import { CodeForm } from '../auth/CodeForm.jsx';
-import { useAsyncAction } from '../auth/useAsyncAction.js';
 
 const OPTIONS_PATH = '/auth/passkeys/registration-options';
 

@@ -1,18 +1,14 @@
 import { AUDIT_CATEGORIES } from '@shelfhand/domain/audit.js';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { FilterBar } from '../../../components/FilterBar.jsx';
 import { FilterChip } from '../../../components/FilterChip.jsx';
 import { List } from '../../../components/List.jsx';
 import { PageHeader } from '../../../components/PageHeader.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { SearchField } from '../../../components/SearchField.jsx';
 import { Stack } from '../../../components/Stack.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useDates } from '../../../hooks/useDates.js';
-import { useDebouncedValue } from '../../../hooks/useDebouncedValue.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { spacing } from '../../../theme/index.js';
+import { SearchBar, useSearch } from '../common/SearchBar.jsx';
 import { AuditEventCard } from './AuditEventCard.jsx';
 
 const CATEGORY_OPTIONS = [
@@ -22,12 +18,12 @@ const CATEGORY_OPTIONS = [
 
 export function AuditTrailScreen() {
   const { formatDate } = useDates();
-  const [search, setSearch] = useState('');
+  const search = useSearch();
   const [category, setCategory] = useState(null);
-  const events = usePagedList('/audit-events', { q: useDebouncedValue(search), category });
+  const events = usePagedList('/audit-events', { q: search.query, category });
 
   function clearFilters() {
-    setSearch('');
+    search.setText('');
     setCategory(null);
   }
 
@@ -52,23 +48,18 @@ export function AuditTrailScreen() {
   );
   return (
     <Screen scroll={false} width="page" header={header}>
-      <View style={styles.search}>
-        <SearchField
-          value={search}
-          onChangeText={setSearch}
-          placeholder="Search by person, order or item"
-        />
-      </View>
-      <FilterBar>
-        <FilterChip
-          label="Activity"
-          options={CATEGORY_OPTIONS}
-          value={category}
-          onChange={setCategory}
-        />
-      </FilterBar>
       <List
         source={events}
+        header={
+          <SearchBar search={search} placeholder="Search" label="Search by person, order or item">
+            <FilterChip
+              label="Activity"
+              options={CATEGORY_OPTIONS}
+              value={category}
+              onChange={setCategory}
+            />
+          </SearchBar>
+        }
         renderRow={renderEvent}
         empty={{
           drawing: 'search',
@@ -80,7 +71,3 @@ export function AuditTrailScreen() {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
-});

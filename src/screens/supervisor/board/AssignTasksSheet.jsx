@@ -2,8 +2,17 @@ import { formatCount } from '@shelfhand/domain/messages.js';
 import { showToast } from '../../../components/toast.jsx';
 import { useResource } from '../../../hooks/useResource.js';
 import { useWrite } from '../../../hooks/useWrite.js';
+import { summariseNames } from '../common/text.js';
 import { AssigneeSheet } from './AssigneeSheet.jsx';
 import { formatTaskTitle } from './taskText.js';
+
+function describeStartedWork(tasks) {
+  const names = tasks.filter(task => task.status === 'in_progress').map(task => task.assigneeName);
+  return (
+    names.length > 0 &&
+    `Started by ${summariseNames(names)}. Reassigning takes it from them and keeps the quantities so far.`
+  );
+}
 
 /** Gives `tasks` to the person chosen, or takes them back. */
 export function AssignTasksSheet({ tasks, onAssigned, onClose }) {
@@ -28,6 +37,7 @@ export function AssignTasksSheet({ tasks, onAssigned, onClose }) {
     <AssigneeSheet
       title={`Assign ${subject}`}
       value={(isSingle && tasks[0].assigneeId) || undefined}
+      warning={describeStartedWork(tasks)}
       heldPicks={count.data?.heldPicks}
       onSelect={assignTasks}
       onClose={onClose}

@@ -7,7 +7,7 @@ import { SearchField } from '../../../components/SearchField.jsx';
 import { Sheet } from '../../../components/Sheet.jsx';
 import { Stack } from '../../../components/Stack.jsx';
 import { useResource } from '../../../hooks/useResource.js';
-import { NO_MATCHES } from '../records/SearchBar.jsx';
+import { NO_MATCHES } from '../common/SearchBar.jsx';
 import { describeWorkload } from './taskText.js';
 
 const MIN_PEOPLE_FOR_SEARCH = 9;
@@ -25,13 +25,20 @@ function listAssigneeOptions(people, heldPicks) {
     }));
 }
 
-function SearchableOptions({ options, renderOption }) {
+function SearchableOptions({ notice, options, renderOption }) {
   const [searchText, setSearchText] = useState('');
   const query = searchText.trim().toLowerCase();
   return (
     <List
       header={
-        <SearchField value={searchText} onChangeText={setSearchText} placeholder="Search people" />
+        <>
+          {notice}
+          <SearchField
+            value={searchText}
+            onChangeText={setSearchText}
+            placeholder="Search people"
+          />
+        </>
       }
       rows={options.filter(option => option.label.toLowerCase().includes(query))}
       getKey={option => option.value}
@@ -42,7 +49,7 @@ function SearchableOptions({ options, renderOption }) {
 }
 
 /** Chooses a person, with everyone's load in view. `heldPicks` are the picks in a count's scope. */
-export function AssigneeSheet({ title, value, heldPicks = [], onSelect, onClose }) {
+export function AssigneeSheet({ title, value, warning, heldPicks = [], onSelect, onClose }) {
   const workloads = useResource('/workloads');
   const people = workloads.data?.data ?? [];
   const hasSearch = people.length >= MIN_PEOPLE_FOR_SEARCH;
@@ -50,6 +57,7 @@ export function AssigneeSheet({ title, value, heldPicks = [], onSelect, onClose 
     ...listAssigneeOptions(people, heldPicks),
     { value: null, label: 'Leave unassigned', description: 'It waits on the board' },
   ];
+  const notice = warning && <Notice tone="warning">{warning}</Notice>;
   const renderOption = option => (
     <OptionRow
       key={String(option.value)}
@@ -63,9 +71,10 @@ export function AssigneeSheet({ title, value, heldPicks = [], onSelect, onClose 
       <ResourceView resource={workloads}>
         {() =>
           hasSearch ? (
-            <SearchableOptions options={options} renderOption={renderOption} />
+            <SearchableOptions notice={notice} options={options} renderOption={renderOption} />
           ) : (
             <Stack gap="sm">
+              {notice}
               {people.length === 0 && (
                 <Notice>There are no operators yet. Add them under More, Master Data.</Notice>
               )}

@@ -6,7 +6,7 @@ import { FilterChip } from '../../../components/FilterChip.jsx';
 import { TASK_TYPE_ICONS } from '../../../components/TaskTypeIcon.jsx';
 import { useResource } from '../../../hooks/useResource.js';
 import { spacing } from '../../../theme/index.js';
-import { listFilterOptions } from '../records/options.js';
+import { listFilterOptions } from '../common/options.js';
 import { describeWorkload } from './taskText.js';
 
 export const DEFAULT_FILTERS = { type: null, status: 'active', assignee: null };

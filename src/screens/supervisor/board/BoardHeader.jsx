@@ -24,7 +24,7 @@ const TILES = [
   },
 ];
 
-function describeFloor(summary) {
+function describeActiveOperators(summary) {
   if (!summary) {
     return 'The work on the floor';
   }
@@ -37,7 +37,7 @@ function describeFloor(summary) {
 /** Each tile filters the board by its state; pressing it again clears the filter. */
 export function BoardHeader({ summary, filters, onChange }) {
   return (
-    <HomeHeader title="Task Board" subtitle={describeFloor(summary)}>
+    <HomeHeader title="Task Board" subtitle={describeActiveOperators(summary)}>
       {TILES.map(({ status, field, ...tile }) => (
         <StatTile
           key={status}

@@ -10,7 +10,7 @@ import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { sizes, spacing } from '../../../theme/index.js';
-import { SearchBar } from '../records/SearchBar.jsx';
+import { SearchBar } from '../common/SearchBar.jsx';
 import { countFinishedTasks } from './TodayCharts.jsx';
 
 /** The row under the filters: today's figures, search and multiple selection. */

@@ -8,8 +8,8 @@ import { PageHeader } from '../../../components/PageHeader.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { TaskCard } from '../../../components/TaskCard.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
+import { NO_MATCHES, SearchBar, useSearch } from '../common/SearchBar.jsx';
 import { ORDER_KINDS } from '../orders/orderKinds.js';
-import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
 import { ReleaseSheet } from './ReleaseSheet.jsx';
 import { formatTaskTitle } from './taskText.js';
 

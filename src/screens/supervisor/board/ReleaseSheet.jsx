@@ -7,8 +7,8 @@ import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
 import { FormSheet } from '../../../components/forms/FormSheet.jsx';
 import { showToast } from '../../../components/toast.jsx';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { FigureCard } from '../records/FigureCard.jsx';
-import { formatSku } from '../records/text.js';
+import { FigureCard } from '../common/FigureCard.jsx';
+import { formatSku } from '../common/text.js';
 import { AssigneeField, DEFAULT_TASK_OPTIONS, ScheduleFields } from './taskFields.jsx';
 import { formatTaskTitle } from './taskText.js';
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import FileText from 'lucide-react-native/icons/file-text';
+import FileUp from 'lucide-react-native/icons/file-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
 import Truck from 'lucide-react-native/icons/truck';
-import Upload from 'lucide-react-native/icons/upload';
 import Users from 'lucide-react-native/icons/users';
 import { StyleSheet } from 'react-native';
 import { HomeHeader } from '../../../components/HomeHeader.jsx';
@@ -91,7 +91,7 @@ export function SetupChecklist({ setup }) {
       </MenuGroup>
       <MenuGroup>
         <MenuRow
-          icon={Upload}
+          icon={FileUp}
           label="Import from a spreadsheet"
           description="Locations, items, opening stock and orders, from CSV or Excel."
           onPress={() => navigation.navigate('Import')}

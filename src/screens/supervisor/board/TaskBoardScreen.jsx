@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useResource } from '../../../hooks/useResource.js';
-import { ListScreen } from '../records/ListScreen.jsx';
-import { useDetailPane } from '../records/useDetailPane.js';
-import { usePolling } from '../records/usePolling.js';
+import { ListScreen } from '../common/ListScreen.jsx';
+import { useDetailPane } from '../common/useDetailPane.js';
+import { usePolling } from '../common/usePolling.js';
 import { DEFAULT_FILTERS } from './BoardFilters.jsx';
 import { BoardHeader } from './BoardHeader.jsx';
 import { SetupChecklist } from './SetupChecklist.jsx';

@@ -2,6 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { taskScheduleSchema } from '@shelfhand/domain/schemas/tasks.js';
 import { useForm } from 'react-hook-form';
 import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
+import { pickChangedValues } from '../../../components/forms/changedValues.js';
 import { FormSheet } from '../../../components/forms/FormSheet.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { showToast } from '../../../components/toast.jsx';
@@ -62,7 +63,7 @@ export function ScheduleSheet({ task, onClose }) {
       title="Priority and due time"
       form={form}
       submitLabel="Save"
-      onSubmit={values => patch(`/tasks/${task.id}`, values)}
+      onSubmit={values => patch(`/tasks/${task.id}`, pickChangedValues(form, values))}
       onClose={onClose}
     >
       <ScheduleFields control={form.control} />

@@ -6,8 +6,9 @@ import { Button } from '../../../components/Button.jsx';
 import { FloatingButton } from '../../../components/FloatingButton.jsx';
 import { Footer } from '../../../components/Footer.jsx';
 import { List } from '../../../components/List.jsx';
+import { useBackOverride } from '../../../hooks/useBackOverride.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { NO_MATCHES, useSearch } from '../records/SearchBar.jsx';
+import { NO_MATCHES, useSearch } from '../common/SearchBar.jsx';
 import { AssignTasksSheet } from './AssignTasksSheet.jsx';
 import { BoardFilters } from './BoardFilters.jsx';
 import { BoardTaskCard } from './BoardTaskCard.jsx';
@@ -48,6 +49,7 @@ export function TaskList({
   // Null outside selection mode. Holds whole tasks, since a filter may hide a checked one.
   const [checkedTasks, setCheckedTasks] = useState(null);
   const [tasksToAssign, setTasksToAssign] = useState(null);
+  useBackOverride(() => setCheckedTasks(null), checkedTasks !== null);
   const isFiltered =
     search.query || filters.type || filters.assignee || filters.status !== 'active';
 

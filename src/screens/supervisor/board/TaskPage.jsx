@@ -6,9 +6,9 @@ import { Button } from '../../../components/Button.jsx';
 import { Footer } from '../../../components/Footer.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { useResource } from '../../../hooks/useResource.js';
+import { RecordLoader, RecordScreen, RecordTabs } from '../common/RecordScreen.jsx';
+import { usePolling } from '../common/usePolling.js';
 import { ParcelCard } from '../handovers/ParcelCard.jsx';
-import { RecordLoader, RecordScreen, RecordTabs } from '../records/RecordScreen.jsx';
-import { usePolling } from '../records/usePolling.js';
 import { AssignTasksSheet } from './AssignTasksSheet.jsx';
 import { CancelTaskDialog, ScheduleSheet } from './TaskDialogs.jsx';
 import { ScanCard, TaskLineCard } from './TaskRows.jsx';
@@ -22,7 +22,7 @@ const EMPTY_MESSAGES = {
   typed: 'No code was typed by hand.',
 };
 
-function formatStanding(task) {
+function formatProgress(task) {
   const { done, total } = getLineProgress(task);
   const hasProgress = total > 0 && task.status === 'in_progress';
   return hasProgress
@@ -68,7 +68,7 @@ function TaskView({ resource, task }) {
         resource={resource}
         title={formatTaskTitle(task)}
         bandLeft={task.partyName ?? 'Blind count'}
-        bandRight={formatStanding(task)}
+        bandRight={formatProgress(task)}
         footer={
           isActiveTask(task) && (
             <Footer>

@@ -12,7 +12,7 @@ import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useDates } from '../../../hooks/useDates.js';
-import { formatSku, joinParts } from '../records/text.js';
+import { formatSku, joinParts } from '../common/text.js';
 
 const SCAN_APPEARANCES = {
   ok: { icon: Check, tone: 'good' },

@@ -14,8 +14,8 @@ import { Notice } from '../../../components/Notice.jsx';
 import { useDates } from '../../../hooks/useDates.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
+import { joinParts } from '../common/text.js';
 import { formatDiscrepancyGoods, formatReason } from '../discrepancies/discrepancyText.js';
-import { joinParts } from '../records/text.js';
 import { isActiveTask, isOverdue } from './taskText.js';
 
 const SOURCES = {

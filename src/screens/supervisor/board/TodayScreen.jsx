@@ -4,7 +4,7 @@ import { Section } from '../../../components/Section.jsx';
 import { useDates } from '../../../hooks/useDates.js';
 import { useNow } from '../../../hooks/useNow.js';
 import { useResource } from '../../../hooks/useResource.js';
-import { RecordLoader, RecordScreen } from '../records/RecordScreen.jsx';
+import { RecordLoader, RecordScreen } from '../common/RecordScreen.jsx';
 import { describeWorkload } from './taskText.js';
 import { FinishedWorkChart, RightFirstTimeCard } from './TodayCharts.jsx';
 

@@ -7,8 +7,8 @@ import {
   TASK_STATUS_LABELS,
   TASK_TYPE_LABELS,
 } from '@shelfhand/domain/vocabulary.js';
+import { joinParts } from '../common/text.js';
 import { formatReason } from '../discrepancies/discrepancyText.js';
-import { joinParts } from '../records/text.js';
 
 const STATUS_TONES = {
   open: 'warning',
@@ -55,23 +55,28 @@ function formatTaskSize(task) {
   return task.status === 'in_progress' ? `${done} of ${lineCount}` : lineCount;
 }
 
+function preventLineBreaks(phrase) {
+  return phrase.replace(/ /g, '\u00A0');
+}
+
 /** The second line of a task's card: what needs attention, or else who, how much and when. */
 export function describeTask(task, dates) {
   if (task.attention?.reason) {
     return formatReason(task.attention);
   }
+  const size = preventLineBreaks(formatTaskSize(task));
   if (!isActiveTask(task)) {
     return joinParts(
       task.assigneeName,
-      formatTaskSize(task),
-      dates.formatDateTime(task.finishedAt),
+      size,
+      preventLineBreaks(dates.formatDateTime(task.finishedAt)),
     );
   }
   return joinParts(
     task.priority !== DEFAULT_PRIORITY && PRIORITY_LABELS[task.priority],
     task.assigneeName,
-    formatTaskSize(task),
-    task.dueAt && dates.formatDue(task.dueAt),
+    size,
+    task.dueAt && preventLineBreaks(dates.formatDue(task.dueAt)),
   );
 }
 

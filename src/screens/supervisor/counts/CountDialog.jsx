@@ -1,7 +1,7 @@
 import { formatCount } from '@shelfhand/domain/messages.js';
 import { AssignTasksSheet } from '../board/AssignTasksSheet.jsx';
 import { FollowUpTaskSheet } from '../board/FollowUpTaskSheet.jsx';
-import { CommandDialog } from '../records/CommandDialog.jsx';
+import { CommandDialog } from '../common/CommandDialog.jsx';
 import { listDifferingLines } from './countText.js';
 
 function describeApproval(count) {

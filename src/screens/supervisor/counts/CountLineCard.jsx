@@ -1,10 +1,9 @@
 import { formatQuantity } from '@shelfhand/domain/quantities.js';
-import { StyleSheet } from 'react-native';
 import { Divider } from '../../../components/Divider.jsx';
 import { LabelValue } from '../../../components/LabelValue.jsx';
-import { FigureCard } from '../records/FigureCard.jsx';
-import { formatSku, formatVariance, joinParts } from '../records/text.js';
-import { getVarianceBadge, getVarianceFigure } from '../records/variance.js';
+import { FigureCard } from '../common/FigureCard.jsx';
+import { formatSku, formatVariance, joinParts } from '../common/text.js';
+import { getVarianceBadge, getVarianceFigure } from '../common/variance.js';
 
 function EarlierFigure({ round, line }) {
   const earlierLine = round.lines.find(
@@ -19,7 +18,6 @@ function EarlierFigure({ round, line }) {
           ? `${formatQuantity(earlierLine.countedQty)} (${formatVariance(earlierLine.variance)})`
           : 'Not found'
       }
-      style={styles.earlier}
     />
   );
 }
@@ -44,7 +42,3 @@ export function CountLineCard({ line, earlierRounds }) {
     </FigureCard>
   );
 }
-
-const styles = StyleSheet.create({
-  earlier: { flexWrap: 'wrap' },
-});

@@ -7,10 +7,10 @@ import { Tabs } from '../../../components/Tabs.jsx';
 import { TaskCard } from '../../../components/TaskCard.jsx';
 import { useBadgeCounts } from '../../../hooks/useBadgeCounts.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { ListScreen } from '../records/ListScreen.jsx';
-import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
-import { joinParts } from '../records/text.js';
-import { useDetailPane } from '../records/useDetailPane.js';
+import { ListScreen } from '../common/ListScreen.jsx';
+import { NO_MATCHES, SearchBar, useSearch } from '../common/SearchBar.jsx';
+import { joinParts } from '../common/text.js';
+import { useDetailPane } from '../common/useDetailPane.js';
 import { CountPage } from './CountPage.jsx';
 import { describeCount, getCountBadge } from './countText.js';
 

@@ -4,7 +4,7 @@ import { useEffect, useState } from 'react';
 import { Notice } from '../../../components/Notice.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useApiClient } from '../../../hooks/useApiClient.js';
-import { joinParts } from '../records/text.js';
+import { joinParts } from '../common/text.js';
 import { getCountLineKey } from './countText.js';
 import { HeldPicksNotice } from './HeldPicksNotice.jsx';
 

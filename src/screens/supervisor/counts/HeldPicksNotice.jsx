@@ -1,7 +1,7 @@
 import { formatCount } from '@shelfhand/domain/messages.js';
 import { Notice } from '../../../components/Notice.jsx';
 import { TASK_TYPE_ICONS } from '../../../components/TaskTypeIcon.jsx';
-import { summariseNames } from '../records/text.js';
+import { summariseNames } from '../common/text.js';
 
 const MAX_LISTED_PICKS = 5;
 

@@ -10,8 +10,8 @@ import { showToast } from '../../../components/toast.jsx';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useWrite } from '../../../hooks/useWrite.js';
 import { AssigneeField, DEFAULT_TASK_OPTIONS, ScheduleFields } from '../board/taskFields.jsx';
-import { FormFooter } from '../records/FormFooter.jsx';
-import { useCodeLookup } from '../records/useCodeLookup.js';
+import { FormFooter } from '../common/FormFooter.jsx';
+import { useCodeLookup } from '../common/useCodeLookup.js';
 import { FreezePreview, useFreezePreview } from './FreezePreview.jsx';
 import { SCOPE_KINDS, ScopeField } from './ScopeField.jsx';
 

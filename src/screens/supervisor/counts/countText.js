@@ -1,6 +1,6 @@
 import { formatCount } from '@shelfhand/domain/messages.js';
 import { COUNT_STATUS_LABELS } from '@shelfhand/domain/vocabulary.js';
-import { joinParts, summariseNames } from '../records/text.js';
+import { joinParts, summariseNames } from '../common/text.js';
 
 const STATUS_TONES = {
   open: 'neutral',

@@ -8,11 +8,11 @@ import { Tabs } from '../../../components/Tabs.jsx';
 import { useBadgeCounts } from '../../../hooks/useBadgeCounts.js';
 import { useDates } from '../../../hooks/useDates.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { ListScreen } from '../records/ListScreen.jsx';
-import { listFilterOptions } from '../records/options.js';
-import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
-import { joinParts } from '../records/text.js';
-import { useDetailPane } from '../records/useDetailPane.js';
+import { ListScreen } from '../common/ListScreen.jsx';
+import { listFilterOptions } from '../common/options.js';
+import { NO_MATCHES, SearchBar, useSearch } from '../common/SearchBar.jsx';
+import { joinParts } from '../common/text.js';
+import { useDetailPane } from '../common/useDetailPane.js';
 import { DiscrepancyPage } from './DiscrepancyPage.jsx';
 import {
   DISCREPANCY_APPEARANCES,

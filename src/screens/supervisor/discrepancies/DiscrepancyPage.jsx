@@ -18,9 +18,9 @@ import { Text } from '../../../components/Text.jsx';
 import { useDates } from '../../../hooks/useDates.js';
 import { useResource } from '../../../hooks/useResource.js';
 import { formatTaskTitle } from '../board/taskText.js';
-import { FactCard } from '../records/FactCard.jsx';
-import { RecordLoader, RecordScreen } from '../records/RecordScreen.jsx';
-import { joinParts } from '../records/text.js';
+import { FactCard } from '../common/FactCard.jsx';
+import { RecordLoader, RecordScreen } from '../common/RecordScreen.jsx';
+import { joinParts } from '../common/text.js';
 import {
   DISCREPANCY_APPEARANCES,
   formatDiscrepancyGoods,

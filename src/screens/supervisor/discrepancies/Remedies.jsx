@@ -5,7 +5,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import { MenuGroup } from '../../../components/MenuGroup.jsx';
 import { MenuRow } from '../../../components/MenuRow.jsx';
 import { FollowUpTaskSheet } from '../board/FollowUpTaskSheet.jsx';
-import { CommandDialog } from '../records/CommandDialog.jsx';
+import { CommandDialog } from '../common/CommandDialog.jsx';
 import { formatDiscrepancyGoods } from './discrepancyText.js';
 import { ResolveSheet } from './ResolveSheet.jsx';
 import { WriteOffSheet } from './WriteOffSheet.jsx';

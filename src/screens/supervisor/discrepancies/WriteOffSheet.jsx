@@ -13,7 +13,7 @@ import { FormSheet } from '../../../components/forms/FormSheet.jsx';
 import { showToast } from '../../../components/toast.jsx';
 import { useResource } from '../../../hooks/useResource.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { joinParts } from '../records/text.js';
+import { joinParts } from '../common/text.js';
 
 const OUTCOME_OPTIONS = [
   { value: true, label: 'Pick it again' },

@@ -7,7 +7,7 @@ import PackageMinus from 'lucide-react-native/icons/package-minus';
 import PackagePlus from 'lucide-react-native/icons/package-plus';
 import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
 import Shuffle from 'lucide-react-native/icons/shuffle';
-import { joinParts } from '../records/text.js';
+import { joinParts } from '../common/text.js';
 
 export const DISCREPANCY_APPEARANCES = {
   short: { icon: PackageMinus, tone: 'bad' },

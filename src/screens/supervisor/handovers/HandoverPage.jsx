@@ -3,9 +3,9 @@ import { Footer } from '../../../components/Footer.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { useDates } from '../../../hooks/useDates.js';
 import { useResource } from '../../../hooks/useResource.js';
-import { FactCard } from '../records/FactCard.jsx';
-import { RecordLoader, RecordScreen } from '../records/RecordScreen.jsx';
-import { joinParts } from '../records/text.js';
+import { FactCard } from '../common/FactCard.jsx';
+import { RecordLoader, RecordScreen } from '../common/RecordScreen.jsx';
+import { joinParts } from '../common/text.js';
 import { ManifestButton } from './ManifestButton.jsx';
 import { describeParcels, ParcelCard } from './ParcelCard.jsx';
 

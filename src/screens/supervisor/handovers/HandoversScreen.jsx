@@ -1,17 +1,14 @@
-import { getScanText } from '@shelfhand/domain/barcodes/codeKeys.js';
 import { formatCount } from '@shelfhand/domain/messages.js';
-import { useState } from 'react';
 import { List } from '../../../components/List.jsx';
 import { PageHeader } from '../../../components/PageHeader.jsx';
-import { ScanSheet } from '../../../components/scanning/ScanSheet.jsx';
 import { TaskCard } from '../../../components/TaskCard.jsx';
 import { useDates } from '../../../hooks/useDates.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { useScanTarget } from '../../../scanning/useScanTarget.js';
-import { ListScreen } from '../records/ListScreen.jsx';
-import { SearchBar, useSearch } from '../records/SearchBar.jsx';
-import { joinParts } from '../records/text.js';
-import { useDetailPane } from '../records/useDetailPane.js';
+import { ListScreen } from '../common/ListScreen.jsx';
+import { ScanSearchField } from '../common/ScanSearchField.jsx';
+import { useSearch } from '../common/SearchBar.jsx';
+import { joinParts } from '../common/text.js';
+import { useDetailPane } from '../common/useDetailPane.js';
 import { HandoverPage } from './HandoverPage.jsx';
 
 const NO_HANDOVERS = {
@@ -30,10 +27,9 @@ const NO_MATCHING_HANDOVER = {
 export function HandoversScreen() {
   const dates = useDates();
   const search = useSearch();
-  const [isScanning, setIsScanning] = useState(false);
+
   const source = usePagedList('/handovers', { q: search.query });
   const { selectedId, openDetail } = useDetailPane('HandoverRecord', 'handoverId');
-  useScanTarget(({ code }) => search.setText(getScanText(code)));
 
   const renderHandover = handover => (
     <TaskCard
@@ -58,21 +54,8 @@ export function HandoversScreen() {
       <List
         source={source}
         renderRow={renderHandover}
-        header={
-          <SearchBar
-            search={search}
-            placeholder="Parcel, order or receiver"
-            onScan={() => setIsScanning(true)}
-          />
-        }
+        header={<ScanSearchField raw search={search} placeholder="Parcel, order, receiver" />}
         empty={search.query ? NO_MATCHING_HANDOVER : NO_HANDOVERS}
-      />
-      <ScanSheet
-        raw
-        visible={isScanning}
-        title="Scan a parcel label"
-        onCode={search.setText}
-        onClose={() => setIsScanning(false)}
       />
     </ListScreen>
   );

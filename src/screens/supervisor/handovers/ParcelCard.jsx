@@ -3,7 +3,7 @@ import { formatQuantity, sumQuantities } from '@shelfhand/domain/quantities.js';
 import Package from 'lucide-react-native/icons/package';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { joinParts } from '../records/text.js';
+import { joinParts } from '../common/text.js';
 
 /** Formats as "3 parcels · 7.5 kg". */
 export function describeParcels(parcels) {

@@ -1,14 +1,13 @@
-import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../../../components/Button.jsx';
 import { Row } from '../../../components/Row.jsx';
-import { createStyles, shadows, spacing } from '../../../theme/index.js';
+import { shadows, spacing } from '../../../theme/index.js';
 import { RackForm } from './RackForm.jsx';
 
 /** The floating buttons of a list, with the forms that they open. */
 export function AddRecordButtons({ kind, onRecordAdded, onRackAdded }) {
-  const styles = useStyles();
   const [openForm, setOpenForm] = useState(null);
   const closeForm = () => setOpenForm(null);
   return (
@@ -17,10 +16,10 @@ export function AddRecordButtons({ kind, onRecordAdded, onRackAdded }) {
         {kind.name === 'locations' && (
           <Button
             variant="outline"
-            icon={Grid3x3}
+
             label="Add rack"
             onPress={() => setOpenForm('rack')}
-            style={[styles.button, styles.opaque]}
+            style={styles.button}
           />
         )}
         <Button
@@ -38,7 +37,7 @@ export function AddRecordButtons({ kind, onRecordAdded, onRackAdded }) {
   );
 }
 
-const useStyles = createStyles(colors => ({
+const styles = StyleSheet.create({
   floating: {
     position: 'absolute',
     left: 0,
@@ -46,6 +45,5 @@ const useStyles = createStyles(colors => ({
     bottom: spacing.lg,
     pointerEvents: 'box-none',
   },
-  button: { boxShadow: shadows.raised },
-  opaque: { backgroundColor: colors.card },
-}));
+  button: { paddingHorizontal: 20, boxShadow: shadows.raised },
+});

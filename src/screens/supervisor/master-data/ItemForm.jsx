@@ -17,6 +17,7 @@ import {
   FormQuantityField,
   FormTextField,
 } from '../../../components/forms/fields.jsx';
+import { getNextFieldProps } from '../../../components/forms/nextField.js';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Section } from '../../../components/Section.jsx';
@@ -95,8 +96,14 @@ export function ItemForm({ record, ...sheetProps }) {
 
   return (
     <RecordFormSheet form={form} record={record} {...sheetProps}>
-      <FormTextField control={control} name="name" label="Name" autoCapitalize="sentences" />
-      <CodeField control={control} name="sku" label="SKU" />
+      <FormTextField
+        control={control}
+        name="name"
+        {...getNextFieldProps(form, 'sku')}
+        label="Name"
+        autoCapitalize="sentences"
+      />
+      <CodeField control={control} name="sku" {...getNextFieldProps(form, 'barcode')} label="SKU" />
       <BarcodeField
         control={control}
         name="barcode"

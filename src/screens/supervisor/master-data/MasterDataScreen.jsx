@@ -4,9 +4,10 @@ import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { PageHeader } from '../../../components/PageHeader.jsx';
 import { Tabs } from '../../../components/Tabs.jsx';
+import { useBackOverride } from '../../../hooks/useBackOverride.js';
 import { useIsWide } from '../../../hooks/useIsWide.js';
-import { ListScreen } from '../records/ListScreen.jsx';
-import { useDetailPane } from '../records/useDetailPane.js';
+import { ListScreen } from '../common/ListScreen.jsx';
+import { useDetailPane } from '../common/useDetailPane.js';
 import { AddRecordButtons } from './AddRecordButtons.jsx';
 import { RECORD_KINDS } from './kinds.js';
 import { LabelSelectionFooter } from './LabelSelectionFooter.jsx';
@@ -25,6 +26,7 @@ export function MasterDataScreen({ navigation, route }) {
   const { selectedId, openDetail } = useDetailPane(kind.routeName, kind.paramName);
   // The records chosen for labels; null unless that choice is being made.
   const [checkedIds, setCheckedIds] = useState(null);
+  useBackOverride(() => setCheckedIds(null), checkedIds !== null);
 
   function selectTab(tab) {
     setCheckedIds(null);

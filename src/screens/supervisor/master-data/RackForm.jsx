@@ -6,6 +6,7 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import { useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { FormSheet } from '../../../components/forms/FormSheet.jsx';
+import { getNextFieldProps } from '../../../components/forms/nextField.js';
 import { Notice } from '../../../components/Notice.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { showToast } from '../../../components/toast.jsx';
@@ -70,6 +71,7 @@ export function RackForm({ onSaved, onClose }) {
         <CodeField
           control={control}
           name="firstCode"
+          {...getNextFieldProps(form, 'lastCode')}
           label="First code"
           placeholder="A-01-1"
           style={styles.half}

@@ -6,9 +6,9 @@ import { List } from '../../../components/List.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { listFilterOptions } from '../records/options.js';
-import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
-import { ScanSearchField } from './ScanSearchField.jsx';
+import { listFilterOptions } from '../common/options.js';
+import { ScanSearchField } from '../common/ScanSearchField.jsx';
+import { NO_MATCHES, SearchBar, useSearch } from '../common/SearchBar.jsx';
 
 const STATUS_OPTIONS = listFilterOptions('Any status', { true: 'Active', false: 'Inactive' });
 const INACTIVE_CARD_PROPS = { tone: 'neutral', badge: { label: 'Inactive' } };

@@ -10,11 +10,10 @@ import { Notice } from '../../../components/Notice.jsx';
 import { PageHeader } from '../../../components/PageHeader.jsx';
 import { ResourceView } from '../../../components/ResourceView.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { OfflineBanner } from '../../../components/sync/OfflineBanner.jsx';
 import { showToast } from '../../../components/toast.jsx';
 import { useResource } from '../../../hooks/useResource.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { RecordLoader } from '../records/RecordScreen.jsx';
+import { RecordLoader } from '../common/RecordScreen.jsx';
 import { RECORD_KINDS } from './kinds.js';
 
 function LoadedRecordPage({ kind, resource }) {
@@ -30,24 +29,21 @@ function LoadedRecordPage({ kind, resource }) {
   }
 
   const header = (
-    <>
-      <PageHeader
-        title={title}
-        bandLeft={kind.getSubtitle(record) ?? kind.routeName}
-        bandRight={record.active ? 'Active' : 'Inactive'}
-        actions={
-          kind.isScannable && (
-            <IconButton
-              icon={Printer}
-              label="Print label"
-              color="onHeader"
-              onPress={() => setDialog('print')}
-            />
-          )
-        }
-      />
-      <OfflineBanner />
-    </>
+    <PageHeader
+      title={title}
+      bandLeft={kind.getSubtitle(record) ?? kind.routeName}
+      bandRight={record.active ? 'Active' : 'Inactive'}
+      actions={
+        kind.isScannable && (
+          <IconButton
+            icon={Printer}
+            label="Print label"
+            color="onHeader"
+            onPress={() => setDialog('print')}
+          />
+        )
+      }
+    />
   );
   const footer = (
     <Footer>

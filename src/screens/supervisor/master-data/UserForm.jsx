@@ -3,6 +3,7 @@ import { userSchema } from '@shelfhand/domain/schemas/masterData.js';
 import { ROLE_LABELS, ROLES } from '@shelfhand/domain/vocabulary.js';
 import { useForm, useWatch } from 'react-hook-form';
 import { FormChipGroup, FormTextField } from '../../../components/forms/fields.jsx';
+import { getNextFieldProps } from '../../../components/forms/nextField.js';
 import { Notice } from '../../../components/Notice.jsx';
 import { useSession } from '../../../hooks/useSession.js';
 import { RecordFormSheet } from './RecordFormSheet.jsx';
@@ -26,7 +27,13 @@ export function UserForm({ record, ...sheetProps }) {
   const chosenRole = useWatch({ control, name: 'role' });
   return (
     <RecordFormSheet form={form} record={record} {...sheetProps}>
-      <FormTextField control={control} name="displayName" label="Name" autoCapitalize="words" />
+      <FormTextField
+        control={control}
+        name="displayName"
+        {...getNextFieldProps(form, 'email')}
+        label="Name"
+        autoCapitalize="words"
+      />
       <FormTextField
         control={control}
         name="email"

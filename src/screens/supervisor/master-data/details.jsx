@@ -10,8 +10,8 @@ import { MenuRow } from '../../../components/MenuRow.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { useDates } from '../../../hooks/useDates.js';
 import { UserSessions } from '../../security/UserSessions.jsx';
-import { FactCard } from '../records/FactCard.jsx';
-import { joinParts } from '../records/text.js';
+import { FactCard } from '../common/FactCard.jsx';
+import { joinParts } from '../common/text.js';
 import { StockFigures } from '../stock/StockFigures.jsx';
 import { ZONE_DESCRIPTIONS, ZONE_ICONS } from './zones.js';
 

@@ -4,7 +4,7 @@ import Forklift from 'lucide-react-native/icons/forklift';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import PackageCheck from 'lucide-react-native/icons/package-check';
 import Truck from 'lucide-react-native/icons/truck';
-import { joinParts } from '../records/text.js';
+import { joinParts } from '../common/text.js';
 
 /** The `icon` and `tone` props of a location's card. */
 export const ZONE_ICONS = {

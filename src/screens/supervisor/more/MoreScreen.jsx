@@ -15,7 +15,6 @@ import { PrintLabelsSheet } from '../../../components/labels/PrintLabelsSheet.js
 import { MenuGroup } from '../../../components/MenuGroup.jsx';
 import { MenuRow } from '../../../components/MenuRow.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { OfflineBanner } from '../../../components/sync/OfflineBanner.jsx';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { sizes, spacing } from '../../../theme/index.js';
@@ -96,12 +95,7 @@ export function MoreScreen({ navigation }) {
   const renderLink = ({ routeName, ...props }) => (
     <MenuRow key={routeName} {...props} onPress={() => navigation.navigate(routeName)} />
   );
-  const header = (
-    <>
-      <HomeHeader title="More" subtitle={`Signed in as ${user.displayName}`} />
-      <OfflineBanner />
-    </>
-  );
+  const header = <HomeHeader title="More" subtitle={`Signed in as ${user.displayName}`} />;
 
   return (
     <Screen

@@ -7,7 +7,9 @@ import { useForm, useFormState } from 'react-hook-form';
 import { Button } from '../../../components/Button.jsx';
 import { ButtonRow } from '../../../components/ButtonRow.jsx';
 import { Field } from '../../../components/Field.jsx';
+import { pickChangedValues } from '../../../components/forms/changedValues.js';
 import { FormTextField } from '../../../components/forms/fields.jsx';
+import { getNextFieldProps } from '../../../components/forms/nextField.js';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard.jsx';
 import { useSubmit } from '../../../components/forms/useSubmit.js';
 import { List } from '../../../components/List.jsx';
@@ -20,13 +22,15 @@ import { showToast } from '../../../components/toast.jsx';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { useResource } from '../../../hooks/useResource.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { FormFooter } from '../records/FormFooter.jsx';
-import { RecordLoader } from '../records/RecordScreen.jsx';
+import { FormFooter } from '../common/FormFooter.jsx';
+import { RecordLoader } from '../common/RecordScreen.jsx';
 import { ORDER_KINDS } from './orderKinds.js';
 import { describeAvailability, OrderLineField } from './OrderLineField.jsx';
 import { createFormLine, useOrderLines } from './useOrderLines.js';
 
 const ACTIVE_ONLY = { active: true };
+const REMOTE_CHANGE_WARNING =
+  'Somebody else has just changed this order’s lines. If you change them too, yours replace theirs.';
 
 function getDefaultValues(kind, order) {
   return {
@@ -36,6 +40,13 @@ function getDefaultValues(kind, order) {
       createFormLine(kind, line.itemId, line, line[kind.qtyField]),
     ),
   };
+}
+
+/** True once the saved lines of `order` differ from those that the form opened with. */
+function useHasRemoteLineChanges(kind, order) {
+  const savedLines = JSON.stringify(order?.lines.map(line => [line.itemId, line[kind.qtyField]]));
+  const [initialLines] = useState(savedLines);
+  return savedLines !== initialLines;
 }
 
 function toItemOption(item) {
@@ -85,13 +96,14 @@ function AddLineButtons({ control, onAddItem, onScanCode }) {
 }
 
 /** Names the first faulty line, which may be scrolled out of view. */
-function SaveFooter({ control, onSave }) {
+function SaveFooter({ control, warning, onSave }) {
   const lineErrors = useFormState({ control }).errors.lines;
   const faultyIndex = Array.isArray(lineErrors) ? lineErrors.findIndex(Boolean) : -1;
   return (
     <FormFooter
       control={control}
       note={faultyIndex >= 0 && `Check line ${faultyIndex + 1}.`}
+      warning={warning}
       label="Save order"
       onPress={onSave}
     />
@@ -108,6 +120,8 @@ function OrderForm({ kind, order, onSaved }) {
   const { control } = form;
   const { lines, addLine, addLineByCode, removeLine } = useOrderLines(kind, form);
 
+  const hasRemoteLineChanges = useHasRemoteLineChanges(kind, order);
+
   // Brings a new line into view, with the buttons that add the next.
   const previousLineCount = useRef(lines.length);
   useEffect(() => {
@@ -119,7 +133,7 @@ function OrderForm({ kind, order, onSaved }) {
 
   const saveOrder = useSubmit(form, async values => {
     const savedOrder = await (order
-      ? patch(`${kind.path}/${order.id}`, values)
+      ? patch(`${kind.path}/${order.id}`, pickChangedValues(form, values))
       : post(kind.path, values));
     showToast(`${savedOrder.ref} saved`);
     onSaved(savedOrder);
@@ -129,7 +143,13 @@ function OrderForm({ kind, order, onSaved }) {
     <Screen
       scroll={false}
       header={<PageHeader title={order ? `Edit ${order.ref}` : `New ${kind.noun}`} />}
-      footer={<SaveFooter control={control} onSave={saveOrder} />}
+      footer={
+        <SaveFooter
+          control={control}
+          warning={hasRemoteLineChanges && REMOTE_CHANGE_WARNING}
+          onSave={saveOrder}
+        />
+      }
     >
       <List
         ref={listRef}
@@ -149,6 +169,7 @@ function OrderForm({ kind, order, onSaved }) {
             <FormTextField
               control={control}
               name="ref"
+              {...getNextFieldProps(form, kind.partyField)}
               label="Reference"
               placeholder={`Such as ${kind.refExample}`}
               autoCapitalize="characters"

@@ -8,7 +8,7 @@ import { IconButton } from '../../../components/IconButton.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { spacing } from '../../../theme/index.js';
-import { joinParts } from '../records/text.js';
+import { joinParts } from '../common/text.js';
 import { getShortageBadge, predictShortQuantity } from './orderProgress.js';
 
 export function describeAvailability({ sku, qtyAvailable, unit }) {

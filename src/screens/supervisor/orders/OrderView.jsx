@@ -4,8 +4,8 @@ import { useState } from 'react';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { AssignTasksSheet } from '../board/AssignTasksSheet.jsx';
 import { BoardTaskCard } from '../board/BoardTaskCard.jsx';
+import { RecordScreen, RecordTabs } from '../common/RecordScreen.jsx';
 import { ParcelCard } from '../handovers/ParcelCard.jsx';
-import { RecordScreen, RecordTabs } from '../records/RecordScreen.jsx';
 import { getOrderBadge } from './orderProgress.js';
 
 /** The frame of both kinds of order page: `children` above tabs for lines, tasks and parcels. */

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCount } from '@shelfhand/domain/messages.js';
+import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
-import Upload from 'lucide-react-native/icons/upload';
 import { useState } from 'react';
 import { FilterChip } from '../../../components/FilterChip.jsx';
 import { FloatingButton } from '../../../components/FloatingButton.jsx';
@@ -10,11 +10,11 @@ import { List } from '../../../components/List.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Tabs } from '../../../components/Tabs.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
-import { ListScreen } from '../records/ListScreen.jsx';
-import { listFilterOptions } from '../records/options.js';
-import { NO_MATCHES, SearchBar, useSearch } from '../records/SearchBar.jsx';
-import { joinParts } from '../records/text.js';
-import { useDetailPane } from '../records/useDetailPane.js';
+import { ListScreen } from '../common/ListScreen.jsx';
+import { listFilterOptions } from '../common/options.js';
+import { NO_MATCHES, SearchBar, useSearch } from '../common/SearchBar.jsx';
+import { joinParts } from '../common/text.js';
+import { useDetailPane } from '../common/useDetailPane.js';
 import { ORDER_KINDS } from './orderKinds.js';
 import { getOrderBadge } from './orderProgress.js';
 import { PurchaseOrderPage } from './PurchaseOrderPage.jsx';
@@ -36,7 +36,7 @@ function OrderList({ kind, selectedId, onOpenOrder }) {
     message: kind.purpose,
     action: {
       label: 'Import orders',
-      icon: Upload,
+      icon: FileUp,
       onPress: () => navigation.navigate('Import', { kind: kind.importKind }),
     },
   };

@@ -9,11 +9,11 @@ import { usePagedList } from '../../../hooks/usePagedList.js';
 import { useResource } from '../../../hooks/useResource.js';
 import { ReleaseSheet } from '../board/ReleaseSheet.jsx';
 import { isActiveTask } from '../board/taskText.js';
-import { CommandDialog } from '../records/CommandDialog.jsx';
-import { FigureCard } from '../records/FigureCard.jsx';
-import { RecordLoader } from '../records/RecordScreen.jsx';
-import { formatSku } from '../records/text.js';
-import { getVarianceBadge, getVarianceFigure } from '../records/variance.js';
+import { CommandDialog } from '../common/CommandDialog.jsx';
+import { FigureCard } from '../common/FigureCard.jsx';
+import { RecordLoader } from '../common/RecordScreen.jsx';
+import { formatSku } from '../common/text.js';
+import { getVarianceBadge, getVarianceFigure } from '../common/variance.js';
 import { ORDER_KINDS } from './orderKinds.js';
 import { countShortLines } from './orderProgress.js';
 import { OrderView } from './OrderView.jsx';
@@ -84,7 +84,7 @@ function PurchaseOrderView({ resource, tasks }) {
           <StageTracker
             taskTypes={STAGES}
             completedCount={completedCount}
-            isUnderWay={tasks.rows.some(isActiveTask)}
+            isInProgress={tasks.rows.some(isActiveTask)}
           />
         )}
         {shortLineCount > 0 && (

@@ -7,10 +7,10 @@ import { Notice } from '../../../components/Notice.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { useResource } from '../../../hooks/useResource.js';
 import { ReleaseSheet } from '../board/ReleaseSheet.jsx';
+import { CommandDialog } from '../common/CommandDialog.jsx';
+import { RecordLoader } from '../common/RecordScreen.jsx';
+import { usePolling } from '../common/usePolling.js';
 import { ManifestButton } from '../handovers/ManifestButton.jsx';
-import { CommandDialog } from '../records/CommandDialog.jsx';
-import { RecordLoader } from '../records/RecordScreen.jsx';
-import { usePolling } from '../records/usePolling.js';
 import { ORDER_KINDS } from './orderKinds.js';
 import { OrderView } from './OrderView.jsx';
 import { BalanceNotice, HandoverSummary, SalesLineCard } from './SalesOrderParts.jsx';
@@ -124,7 +124,7 @@ export function SalesOrderPage({ orderId }) {
               <StageTracker
                 taskTypes={STAGES}
                 completedCount={COMPLETED_STAGE_COUNTS[order.status]}
-                isUnderWay={order.status !== 'open'}
+                isInProgress={order.status !== 'open'}
               />
             )}
             <BalanceNotice order={order} onReorder={() => setDialog('reorder')} />

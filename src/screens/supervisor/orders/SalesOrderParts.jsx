@@ -5,10 +5,10 @@ import { StyleSheet } from 'react-native';
 import { Notice } from '../../../components/Notice.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { useDates } from '../../../hooks/useDates.js';
+import { FactCard } from '../common/FactCard.jsx';
+import { FigureCard } from '../common/FigureCard.jsx';
+import { formatSku } from '../common/text.js';
 import { describeParcels } from '../handovers/ParcelCard.jsx';
-import { FactCard } from '../records/FactCard.jsx';
-import { FigureCard } from '../records/FigureCard.jsx';
-import { formatSku } from '../records/text.js';
 import {
   countShortLines,
   getShortageBadge,

@@ -5,15 +5,15 @@ import { Card } from '../../../components/Card.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { TASK_TYPE_ICONS } from '../../../components/TaskTypeIcon.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { createStyles, radius, spacing } from '../../../theme/index.js';
+import { createStyles, MAX_HEADER_FONT_SCALE, radius, spacing } from '../../../theme/index.js';
 
 const MARKER_SIZE = 36;
 
-function getStageState(index, completedCount, isUnderWay) {
+function getStageState(index, completedCount, isInProgress) {
   if (index < completedCount) {
     return 'done';
   }
-  return index === completedCount && isUnderWay ? 'current' : 'waiting';
+  return index === completedCount && isInProgress ? 'current' : 'waiting';
 }
 
 const STATE_APPEARANCES = {
@@ -23,7 +23,7 @@ const STATE_APPEARANCES = {
 };
 
 /** How far an order has come through `taskTypes`, of which the first `completedCount` are done. */
-export function StageTracker({ taskTypes, completedCount, isUnderWay }) {
+export function StageTracker({ taskTypes, completedCount, isInProgress }) {
   const styles = useStyles();
   const getConnectorStyle = index => [
     styles.connector,
@@ -33,7 +33,7 @@ export function StageTracker({ taskTypes, completedCount, isUnderWay }) {
   return (
     <Card style={styles.tracker}>
       {taskTypes.map((type, index) => {
-        const state = getStageState(index, completedCount, isUnderWay);
+        const state = getStageState(index, completedCount, isInProgress);
         const { label, iconColor } = STATE_APPEARANCES[state];
         return (
           <View
@@ -54,10 +54,15 @@ export function StageTracker({ taskTypes, completedCount, isUnderWay }) {
               </View>
               <View style={getConnectorStyle(index + 1)} />
             </View>
-            <Text variant="label" color="text" align="center">
+            <Text
+              variant="label"
+              color="text"
+              align="center"
+              maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}
+            >
               {TASK_TYPE_LABELS[type]}
             </Text>
-            <Text variant="caption" color="muted">
+            <Text variant="caption" color="muted" maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
               {label}
             </Text>
           </View>

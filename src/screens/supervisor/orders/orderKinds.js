@@ -23,8 +23,7 @@ export const ORDER_KINDS = {
     partyLabel: 'Customer',
     qtyField: 'qtyOrdered',
     refExample: 'SO-1001',
-    purpose:
-      'A sales order lists what a customer gets. Releasing it reserves the stock and creates a pick task.',
+    purpose: 'Add what a customer ordered, then release it for picking.',
   },
   purchase: {
     name: 'purchase',
@@ -41,7 +40,6 @@ export const ORDER_KINDS = {
     partyLabel: 'Supplier',
     qtyField: 'qtyExpected',
     refExample: 'PO-2001',
-    purpose:
-      'A purchase order lists what a supplier will deliver. Releasing it creates a receive task.',
+    purpose: 'Add what a supplier will deliver, then release it for receiving.',
   },
 };

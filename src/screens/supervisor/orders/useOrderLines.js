@@ -1,9 +1,9 @@
 import { addQuantities } from '@shelfhand/domain/quantities.js';
 import { useFieldArray } from 'react-hook-form';
 import { useApiClient } from '../../../hooks/useApiClient.js';
-import { useCodeLookup } from '../records/useCodeLookup.js';
+import { useCodeLookup } from '../common/useCodeLookup.js';
 
-/** Builds a form line. `item` rides along for display; the order's schema strips it. */
+/** Builds a form line. `item` is for display only; the order's schema strips it. */
 export function createFormLine(kind, itemId, { sku, name, unit, qtyAvailable }, qty) {
   return { itemId, [kind.qtyField]: qty, item: { sku, name, unit, qtyAvailable } };
 }

@@ -5,11 +5,7 @@ import Globe from 'lucide-react-native/icons/globe';
 import Warehouse from 'lucide-react-native/icons/warehouse';
 import { useState } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { Button } from '../../../components/Button.jsx';
-import { Card } from '../../../components/Card.jsx';
-import { Footer } from '../../../components/Footer.jsx';
 import { FormSwitchRow, FormTextField } from '../../../components/forms/fields.jsx';
-import { FormError } from '../../../components/forms/FormError.jsx';
 import { UnsavedChangesGuard } from '../../../components/forms/UnsavedChangesGuard.jsx';
 import { useSubmit } from '../../../components/forms/useSubmit.js';
 import { MenuGroup } from '../../../components/MenuGroup.jsx';
@@ -17,14 +13,13 @@ import { PageHeader } from '../../../components/PageHeader.jsx';
 import { PickerField } from '../../../components/PickerField.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { SearchSheet } from '../../../components/SearchSheet.jsx';
-import { Stack } from '../../../components/Stack.jsx';
-import { OfflineBanner } from '../../../components/sync/OfflineBanner.jsx';
 import { showToast } from '../../../components/toast.jsx';
 import { useResource } from '../../../hooks/useResource.js';
 import { useSession } from '../../../hooks/useSession.js';
 import { useWrite } from '../../../hooks/useWrite.js';
-import { RecordLoader } from '../records/RecordScreen.jsx';
-import { joinParts } from '../records/text.js';
+import { FormFooter } from '../common/FormFooter.jsx';
+import { RecordLoader } from '../common/RecordScreen.jsx';
+import { joinParts } from '../common/text.js';
 
 const TITLE = 'Warehouse settings';
 
@@ -66,7 +61,7 @@ function TimeZoneField({ control }) {
 
 function SettingsForm({ settings: { name, timezone, assignFollowOnTasks } }) {
   const navigation = useNavigation();
-  const { patch, isPending } = useWrite();
+  const { patch } = useWrite();
   const { refreshSession } = useSession();
   const form = useForm({
     resolver: zodResolver(warehouseSchema),
@@ -82,33 +77,20 @@ function SettingsForm({ settings: { name, timezone, assignFollowOnTasks } }) {
     navigation.goBack();
   });
 
-  const header = (
-    <>
-      <PageHeader title={TITLE} />
-      <OfflineBanner />
-    </>
-  );
-  const footer = (
-    <Footer>
-      <Button label="Save" loading={isPending} onPress={saveSettings} />
-    </Footer>
-  );
-
   return (
-    <Screen header={header} footer={footer}>
-      <FormError control={control} />
-      <Card>
-        <Stack>
-          <FormTextField
-            control={control}
-            name="name"
-            label="Warehouse name"
-            icon={Warehouse}
-            autoCapitalize="words"
-          />
-          <TimeZoneField control={control} />
-        </Stack>
-      </Card>
+    <Screen
+      header={<PageHeader title={TITLE} />}
+      footer={<FormFooter control={control} label="Save" onPress={saveSettings} />}
+    >
+      <FormTextField
+        control={control}
+        name="name"
+        label="Warehouse name"
+        icon={Warehouse}
+        autoCapitalize="words"
+      />
+      <TimeZoneField control={control} />
+
       <MenuGroup title="Follow-on tasks">
         <FormSwitchRow
           control={control}

@@ -5,9 +5,9 @@ import { Card } from '../../../components/Card.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { usePagedList } from '../../../hooks/usePagedList.js';
 import { useResource } from '../../../hooks/useResource.js';
+import { RecordLoader, RecordScreen, RecordTabs } from '../common/RecordScreen.jsx';
+import { formatSku } from '../common/text.js';
 import { describeLocation } from '../master-data/zones.js';
-import { RecordLoader, RecordScreen, RecordTabs } from '../records/RecordScreen.jsx';
-import { formatSku } from '../records/text.js';
 import { FreezeCard, MovementCard, ReservationCard, StockRowCard } from './stockCards.jsx';
 import { StockFigures } from './StockFigures.jsx';
 

@@ -8,12 +8,12 @@ import { Row } from '../../../components/Row.jsx';
 import { Tabs } from '../../../components/Tabs.jsx';
 import { useIsWide } from '../../../hooks/useIsWide.js';
 import { usePagedList } from '../../../hooks/usePagedList.js';
+import { ListScreen } from '../common/ListScreen.jsx';
+import { listFilterOptions } from '../common/options.js';
+import { ScanSearchField } from '../common/ScanSearchField.jsx';
+import { NO_MATCHES, useSearch } from '../common/SearchBar.jsx';
+import { usePolling } from '../common/usePolling.js';
 import { RECORD_KINDS } from '../master-data/kinds.js';
-import { ScanSearchField } from '../master-data/ScanSearchField.jsx';
-import { ListScreen } from '../records/ListScreen.jsx';
-import { listFilterOptions } from '../records/options.js';
-import { NO_MATCHES, useSearch } from '../records/SearchBar.jsx';
-import { usePolling } from '../records/usePolling.js';
 import { FROZEN_BADGE, StockFigures } from './StockFigures.jsx';
 import { StockPage } from './StockPage.jsx';
 

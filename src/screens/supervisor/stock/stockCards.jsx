@@ -15,7 +15,7 @@ import { RecordCard } from '../../../components/RecordCard.jsx';
 import { TaskCard } from '../../../components/TaskCard.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useDates } from '../../../hooks/useDates.js';
-import { formatSku, formatVariance, joinParts } from '../records/text.js';
+import { formatSku, formatVariance, joinParts } from '../common/text.js';
 import { FROZEN_BADGE, StockFigures } from './StockFigures.jsx';
 
 /** Names the item and the location of `row`, leaving out whichever `scope` has fixed. */
@@ -56,12 +56,12 @@ export function MovementCard({ row, scope }) {
   const navigation = useNavigation();
   const dates = useDates();
   const origin = joinParts(describeSubject(row, scope), row.ref);
-  const signature = joinParts(dates.formatDateTime(row.at), row.userName);
+  const timeAndUser = joinParts(dates.formatDateTime(row.at), row.userName);
   return (
     <RecordCard
       {...(row.qty > 0 ? { icon: ArrowDownToLine, tone: 'good' } : { icon: ArrowUpFromLine })}
       title={MOVEMENT_REASON_LABELS[row.reason]}
-      subtitle={origin ? `${origin}\n${signature}` : signature}
+      subtitle={origin ? `${origin}\n${timeAndUser}` : timeAndUser}
       trailing={
         <Amount
           text={formatVariance(row.qty)}

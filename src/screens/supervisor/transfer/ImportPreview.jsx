@@ -1,11 +1,9 @@
-import { StyleSheet } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
-import { LabelValue } from '../../../components/LabelValue.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
-import { Row } from '../../../components/Row.jsx';
 import { Section } from '../../../components/Section.jsx';
 import { Text } from '../../../components/Text.jsx';
+import { FigureRow } from '../common/FigureRow.jsx';
 import { formatNumber } from './importKinds.js';
 
 const ACTION_BADGES = {
@@ -22,17 +20,9 @@ export function ImportTotals({ answer }) {
   ];
   return (
     <Card>
-      <Row wrap>
-        {totals.map(([label, count]) => (
-          <LabelValue
-            key={label}
-            large
-            label={label}
-            value={formatNumber(count)}
-            style={styles.total}
-          />
-        ))}
-      </Row>
+      <FigureRow
+        figures={totals.map(([label, count]) => ({ label, value: formatNumber(count) }))}
+      />
     </Card>
   );
 }
@@ -81,7 +71,3 @@ export function ImportPreview({ answer, subject }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  total: { flexGrow: 1, minWidth: '30%' },
-});

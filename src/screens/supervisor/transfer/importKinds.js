@@ -1,15 +1,15 @@
 import { IMPORT_KINDS } from '@shelfhand/domain/imports.js';
 import Boxes from 'lucide-react-native/icons/boxes';
+import FileInput from 'lucide-react-native/icons/file-input';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Package from 'lucide-react-native/icons/package';
-import PackagePlus from 'lucide-react-native/icons/package-plus';
-import ShoppingBasket from 'lucide-react-native/icons/shopping-basket';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 
 /** How each import is presented. `destination` is the route that shows what was imported. */
 export const IMPORT_VIEWS = {
   items: {
     icon: Package,
-    tone: 'pack',
+    tone: 'pick',
     summary: 'SKUs, names and barcodes',
     guidance: 'One row for each item. A SKU that is already here updates that item.',
     destination: ['MasterData', { tab: 'items' }],
@@ -25,20 +25,20 @@ export const IMPORT_VIEWS = {
   },
   stock: {
     icon: Boxes,
-    tone: 'count',
+    tone: 'putaway',
     summary: 'What is on each shelf',
     guidance: 'One row for each item on each shelf. Import items and locations first.',
     destination: ['Stock'],
   },
   'purchase-orders': {
-    icon: PackagePlus,
+    icon: FileInput,
     tone: 'receive',
     summary: 'Deliveries to receive',
     guidance: 'One row for each order line. New orders wait in Orders until you release them.',
     destination: ['Orders', { kind: 'purchase' }],
   },
   'sales-orders': {
-    icon: ShoppingBasket,
+    icon: ReceiptText,
     tone: 'pick',
     summary: 'Orders to pick and ship',
     guidance: 'One row for each order line. New orders wait in Orders until you release them.',

@@ -1,17 +1,13 @@
-import { useState } from 'react';
 import { showToast } from '../../../components/toast.jsx';
+import { useAsyncAction } from '../../../hooks/useAsyncAction.js';
 import { useDownload } from '../../../hooks/useDownload.js';
 
 /** Returns `downloadCsv(request, fileName)`, which shows a failure as a toast, and `isPending`. */
 export function useCsvDownload() {
   const { saveCsv } = useDownload();
-  const [isPending, setIsPending] = useState(false);
-
-  async function downloadCsv(request, fileName) {
-    setIsPending(true);
-    await saveCsv(request, fileName).catch(error => showToast(error.message, 'bad'));
-    setIsPending(false);
-  }
+  const { run: downloadCsv, isPending } = useAsyncAction((request, fileName) =>
+    saveCsv(request, fileName).catch(error => showToast(error.message, 'bad')),
+  );
 
   return { downloadCsv, isPending };
 }

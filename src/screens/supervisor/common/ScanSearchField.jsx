@@ -1,15 +1,18 @@
-import { getProductCode } from '@shelfhand/domain/barcodes/codeKeys.js';
+import { getProductCode, getScanText } from '@shelfhand/domain/barcodes/codeKeys.js';
 import { useState } from 'react';
 import { ScanSheet } from '../../../components/scanning/ScanSheet.jsx';
 import { SearchField } from '../../../components/SearchField.jsx';
 import { useScanTarget } from '../../../scanning/useScanTarget.js';
 
-/** A search field that the camera or a keyboard scanner can fill. `search` is from `useSearch`. */
-export function ScanSearchField({ search, placeholder }) {
+/**
+ * A search field that the camera or a keyboard scanner can fill. `search` is from `useSearch`.
+ * Of a GS1 label it takes the GTIN, unless `raw`.
+ */
+export function ScanSearchField({ search, placeholder, raw = false }) {
   const [isScanning, setIsScanning] = useState(false);
   const { isCovered } = useScanTarget(({ code }) => {
     if (!isCovered) {
-      search.setText(getProductCode(code));
+      search.setText(raw ? getScanText(code) : getProductCode(code));
     }
   });
   return (
@@ -21,6 +24,7 @@ export function ScanSearchField({ search, placeholder }) {
         onScan={() => setIsScanning(true)}
       />
       <ScanSheet
+        raw={raw}
         visible={isScanning}
         onCode={search.setText}
         onClose={() => setIsScanning(false)}

@@ -2,6 +2,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { LabelValue } from '../../../components/LabelValue.jsx';
 import { RecordCard } from '../../../components/RecordCard.jsx';
 import { Row } from '../../../components/Row.jsx';
+import { FigureRow } from './FigureRow.jsx';
 
 // From this window width, a detail pane has room for a line's name and figures in one row.
 const SINGLE_ROW_BREAKPOINT = 1200;
@@ -10,15 +11,10 @@ const SINGLE_ROW_BREAKPOINT = 1200;
 export function FigureCard({ figures, children, ...props }) {
   const { width, fontScale } = useWindowDimensions();
   const isSingleRow = width / fontScale >= SINGLE_ROW_BREAKPOINT;
-  const figureRow = (
-    <Row wrap={!isSingleRow} align="flex-start">
+  const trailingFigures = (
+    <Row align="flex-start">
       {figures.map(figure => (
-        <LabelValue
-          key={figure.label}
-          large
-          {...figure}
-          style={isSingleRow ? styles.column : styles.figure}
-        />
+        <LabelValue key={figure.label} large {...figure} style={styles.column} />
       ))}
     </Row>
   );
@@ -26,16 +22,15 @@ export function FigureCard({ figures, children, ...props }) {
     <RecordCard
       role="group"
       aria-label={props.title}
-      trailing={isSingleRow && figureRow}
+      trailing={isSingleRow && trailingFigures}
       {...props}
     >
-      {!isSingleRow && figureRow}
+      {!isSingleRow && <FigureRow figures={figures} />}
       {children}
     </RecordCard>
   );
 }
 
 const styles = StyleSheet.create({
-  figure: { minWidth: '30%' },
   column: { minWidth: 76, alignItems: 'flex-end' },
 });

@@ -3,7 +3,6 @@ import { List } from '../../../components/List.jsx';
 import { PageHeader } from '../../../components/PageHeader.jsx';
 import { ResourceView } from '../../../components/ResourceView.jsx';
 import { Screen } from '../../../components/Screen.jsx';
-import { OfflineBanner } from '../../../components/sync/OfflineBanner.jsx';
 import { Tabs } from '../../../components/Tabs.jsx';
 import { spacing } from '../../../theme/index.js';
 
@@ -32,10 +31,7 @@ export function RecordScreen({
   ...listProps
 }) {
   const header = (
-    <>
-      <PageHeader title={title} bandLeft={bandLeft} bandRight={bandRight} actions={actions} />
-      <OfflineBanner />
-    </>
+    <PageHeader title={title} bandLeft={bandLeft} bandRight={bandRight} actions={actions} />
   );
   const { source } = listProps;
   return (

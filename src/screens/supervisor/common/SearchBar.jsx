@@ -1,8 +1,10 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { Row } from '../../../components/Row.jsx';
 import { SearchField } from '../../../components/SearchField.jsx';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue.js';
+
+const MIN_FIELD_WIDTH = 150;
 
 export const NO_MATCHES = {
   drawing: 'search',
@@ -18,12 +20,13 @@ export function useSearch() {
 
 /** A search field with its filter, given as `children`, at its side. */
 export function SearchBar({ search, children, ...props }) {
+  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (
     <Row wrap>
       <SearchField
         value={search.text}
         onChangeText={search.setText}
-        style={styles.field}
+        style={[styles.field, { flexBasis }]}
         {...props}
       />
       {children}
@@ -32,5 +35,5 @@ export function SearchBar({ search, children, ...props }) {
 }
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
+  field: { flexGrow: 1, flexShrink: 1 },
 });

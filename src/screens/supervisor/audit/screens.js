@@ -1,3 +1,0 @@
-import { AuditTrailScreen } from './AuditTrailScreen.jsx';
-
-export const auditScreens = { AuditTrail: AuditTrailScreen };
