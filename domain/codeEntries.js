@@ -38,3 +38,10 @@ export function describeCodeOwner(entry) {
       return `a parcel of order ${entry.orderRef}`;
   }
 }
+
+/** Returns why `ownerId` cannot have `code`, whose registered `entry` may be undefined, or null. */
+export function findCodeClash(code, entry, ownerId) {
+  return entry && entry.id !== ownerId
+    ? `${code} already belongs to ${describeCodeOwner(entry)}.`
+    : null;
+}

@@ -1,5 +1,4 @@
 // Every refusal that an operator can see: a title, the message, and a hint on what to do next.
-import { describeCodeOwner } from './codeEntries.js';
 import { formatQuantity } from './quantities.js';
 
 export const FROZEN_MESSAGE = 'Item frozen for counting.';
@@ -68,6 +67,14 @@ export function describeWrongItem(scanned, expected) {
 
 export function describeWrongLocation(scanned, expected) {
   return { title: 'Wrong location', message: `That is ${scanned.code}. Go to ${expected.code}.` };
+}
+
+export function describeFinishedLocation(scanned, expected) {
+  return {
+    title: 'Wrong location',
+    message: `Nothing is left to pick at ${scanned.code}.`,
+    hint: expected ? `Go to ${expected.code}.` : 'Tap Finish.',
+  };
 }
 
 export function describeWrongTote(scanned, expectedCode) {
@@ -157,10 +164,6 @@ export function describeForeignParcel({ code, orderRef, status }) {
     title: 'Not your parcel',
     message: `${code} of ${orderRef} is on somebody else's task. Leave it here.`,
   };
-}
-
-export function describeLabelInUse(label, entry) {
-  return `${label} already belongs to ${describeCodeOwner(entry)}.`;
 }
 
 export function describeUnfinished(message) {

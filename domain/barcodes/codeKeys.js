@@ -12,9 +12,9 @@ export const MAX_SCAN_LENGTH = 512;
 const SYMBOLOGY_PREFIX_PATTERN = /^\][A-Za-z][0-9A-Za-z](?=.)/;
 // EAN-13 or UPC followed by the 2- or 5-digit add-on of a magazine or book.
 const ADD_ON_PATTERN = /^\]E3(\d{13})(?:\d{2}|\d{5})$/;
-// Control characters other than the group separator, and the Unicode replacement character.
+// Control characters other than the group separator, unpaired surrogates, and U+FFFD.
 // eslint-disable-next-line no-control-regex
-const BINARY_PATTERN = /[\u0000-\u001c\u001e\u001f\u007f-\u009f\ufffd]/;
+const BINARY_PATTERN = /[\u0000-\u001c\u001e\u001f\u007f-\u009f\ud800-\udfff\ufffd]/u;
 const NON_ASCII_PATTERN = /[^ -~]/;
 
 /** Removes what a scanner puts around the data: white space, symbology identifier, leading FNC1. */

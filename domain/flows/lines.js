@@ -40,8 +40,11 @@ export function setLineTotal(line, qtyDone) {
 }
 
 export function replaceLines(task, changedLines) {
-  const changedById = new Map(changedLines.map(line => [line.id, line]));
-  return { ...task, lines: task.lines.map(line => changedById.get(line.id) ?? line) };
+  const lines = task.lines.slice();
+  for (const changedLine of changedLines) {
+    lines[lines.findIndex(line => line.id === changedLine.id)] = changedLine;
+  }
+  return { ...task, lines };
 }
 
 /** New lines only ever go at the end, so a line's index never changes. */

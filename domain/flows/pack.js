@@ -2,11 +2,11 @@
 // picked. Nothing else can be added. Finish takes the parcels, each with its weight and either
 // its own label or a carrier's.
 import { getCodeKey, getScanText } from '../barcodes/codeKeys.js';
+import { findCodeClash } from '../codeEntries.js';
 import { MAX_CODE_LENGTH, MAX_PARCEL_WEIGHT_KG, MAX_PARCELS } from '../limits.js';
 import {
   describeAboveLineQuantity,
   describeItemNotOnOrder,
-  describeLabelInUse,
   describeTooMany,
   describeUnfinished,
   describeWrongKind,
@@ -47,13 +47,13 @@ export function findWeightFault(weightKg) {
 }
 
 /** Returns why `label` cannot go on a parcel beside the parcels with `otherLabels`, or null. */
-export function findParcelLabelFault(task, label, otherLabels, findCode) {
+function findParcelLabelFault(task, label, otherLabels, findCode) {
   if (!PRINTABLE_ASCII_PATTERN.test(label) || label.length > MAX_CODE_LENGTH) {
     return 'That code cannot be used as a parcel label.';
   }
-  const entry = resolveScan(task, label, findCode);
-  if (entry) {
-    return describeLabelInUse(label, entry);
+  const clash = findCodeClash(label, resolveScan(task, label, findCode));
+  if (clash) {
+    return clash;
   }
   const key = getCodeKey(label);
   if (GENERATED_LABEL_PATTERN.test(key) && !key.startsWith(`${task.details.labelPrefix}-`)) {

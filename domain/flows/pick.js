@@ -3,11 +3,13 @@
 // reported short, which releases its reservation. A reusable tote can be scanned at any time.
 import {
   describeAboveLineQuantity,
+  describeFinishedLocation,
   describeTooMany,
   describeToteInUse,
   describeWrongItem,
   describeWrongKind,
   describeWrongLocation,
+  describeWrongTote,
   formatCount,
   REFUSALS,
 } from '../messages.js';
@@ -82,41 +84,49 @@ function scanTote(task, tote) {
   if (tote.id !== null && tote.id !== task.sourceId) {
     return refuseAction(task, describeToteInUse(tote));
   }
+  // Another tote would free the one that still holds the goods of the first pick.
+  const { isRemainder, reusableToteCode: heldToteCode } = task.details;
+  if (isRemainder && heldToteCode && tote.code !== heldToteCode) {
+    return refuseAction(task, describeWrongTote(tote, heldToteCode));
+  }
   const reusableToteCode = tote.code === task.details.toteCode ? null : tote.code;
   const nextTask = { ...task, details: { ...task.details, reusableToteCode } };
   return acceptAction(nextTask, { message: `Picking into ${tote.code}` });
 }
 
-function scanLocation(task, location, currentLine) {
+function scanLocation(task, location, { line: currentLine, location: expectedLocation }) {
   const linesHere = listOpenLinesAt(task, location.id);
   if (linesHere.length === 0) {
-    return refuseAction(
-      task,
-      describeWrongLocation(location, task.locations[currentLine.fromLocationId]),
-    );
+    const isFinished = !currentLine || task.lines.some(line => line.fromLocationId === location.id);
+    const describeRefusal = isFinished ? describeFinishedLocation : describeWrongLocation;
+    return refuseAction(task, describeRefusal(location, expectedLocation));
   }
   const line = linesHere.includes(currentLine)
     ? currentLine
     : (linesHere.find(candidate => !findLineBlocker(task, candidate)) ?? linesHere[0]);
-  const nextTask = moveCursor(task, { lineId: line.id, locationId: location.id });
-  return acceptAction(nextTask, { message: `At ${location.code}` });
+  const cursor = { lineId: line.id, locationId: location.id, lastLocationId: location.id };
+  return acceptAction(moveCursor(task, cursor), { message: `At ${location.code}` });
 }
 
 /**
- * Only the current line takes an item, with two exceptions at the same shelf: the line that the
- * phone chose, and a blocked line, which neither hides its neighbours nor passes as a wrong item.
+ * Only the current line takes an item, with two exceptions at the shelf scanned last: the line
+ * that the phone chose, and a blocked line, which neither hides its neighbours nor passes as a
+ * wrong item.
  */
 function findLineForItem(task, action, item, currentLine) {
-  const itemLines = listOpenLinesAt(task, task.cursor.locationId).filter(
+  const { locationId, lastLocationId } = task.cursor;
+  const itemLines = listOpenLinesAt(task, locationId ?? lastLocationId).filter(
     line => line.itemId === item.id,
   );
   if (action.lineId) {
     return itemLines.find(line => line.id === action.lineId);
   }
-  if (itemLines.includes(currentLine)) {
+  if (locationId && itemLines.includes(currentLine)) {
     return currentLine;
   }
-  return itemLines.find(line => findLineBlocker(task, line) || findLineBlocker(task, currentLine));
+  return locationId && findLineBlocker(task, currentLine)
+    ? itemLines[0]
+    : itemLines.find(line => findLineBlocker(task, line));
 }
 
 function setPickedTotal(task, line, qtyDone, partialMessage) {
@@ -162,8 +172,8 @@ function applyScan(task, action, entry) {
     return refuseAction(task, REFUSALS.lineCut);
   }
   const prompt = getPrompt(task);
-  if (prompt.line && entry.kind === 'location') {
-    return scanLocation(task, entry, prompt.line);
+  if (entry.kind === 'location') {
+    return scanLocation(task, entry, prompt);
   }
   if (prompt.line && entry.kind === 'item') {
     return scanItem(task, action, entry, prompt);

@@ -1,4 +1,5 @@
 import { buildConflictDetails, listMovedGoods } from '@shelfhand/domain/conflicts.js';
+import { MAX_QUANTITY } from '@shelfhand/domain/limits.js';
 import { and, eq, sql } from 'drizzle-orm';
 import { discrepancies } from '../db/schema/index.js';
 
@@ -23,7 +24,7 @@ export async function recordConflict(db, { warehouseId, userId }, taskId, refuse
   const fields = {
     itemId: firstGoods?.item.id ?? null,
     locationId: firstGoods?.location?.id ?? null,
-    qty: firstGoods ? Math.abs(firstGoods.qty) : null,
+    qty: firstGoods ? Math.min(Math.abs(firstGoods.qty), MAX_QUANTITY) : null,
     details: sql`${JSON.stringify(conflictDetails)}::jsonb || jsonb_build_object('clock', nextval('event_clock'))`,
   };
   if (openConflict) {

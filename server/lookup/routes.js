@@ -8,7 +8,7 @@ export const lookupRoutes = [
     summary: 'Say what a code or order reference is and where it belongs',
     access: 'member',
     acceptsBinaryText: true,
-    query: z.object({ code: z.string('Give the code to look up.') }),
+    query: z.object({ code: z.string().default('') }),
     handle: ({ db, actor, query }) => lookUpCode(db, actor, query.code),
   },
 ];

@@ -45,7 +45,7 @@ async function returnToStaging(db, actor, order, pickedGoods) {
     fromLocationId: locationId,
     qtyTarget: picked.qty,
   }));
-  const details = { isReturn: true, wasPacked: order.status === 'packed' };
+  const details = { wasPacked: order.status === 'packed' };
   const taskId = await createPutawayTask(
     db,
     order.warehouseId,

@@ -67,16 +67,21 @@ export function listTaskSources(db, { warehouseId }, query) {
   );
 }
 
-async function createReplacement(db, warehouseId, cancelledTasks, options) {
-  const { type, sourceId, ref, partyName, details } = cancelledTasks[0];
+async function createReplacement(db, warehouseId, cancelledTasks, requestedOptions) {
+  const { type, sourceId, ref, partyName, details, priority, dueAt } = cancelledTasks[0];
+  const source = { sourceId, ref, partyName };
+  const options = { priority, dueAt, ...requestedOptions };
   if (type === 'putaway') {
     const goods = cancelledTasks.flatMap(task => task.lines.filter(isOpenLine));
-    return createPutawayTask(db, warehouseId, { sourceId, ref, partyName, goods }, options);
+    // `details` describe the whole load of one put-away, not a part of it or a mix of several.
+    const isSameLoad = cancelledTasks.length === 1 && cancelledTasks[0].lines.every(isOpenLine);
+    const content = { ...source, goods, details: isSameLoad ? details : {} };
+    return createPutawayTask(db, warehouseId, content, options);
   }
   if (type === 'pack') {
     return createPackTask(db, await lockSalesOrder(db, warehouseId, sourceId), options);
   }
-  return createTask(db, warehouseId, { type, sourceId, ref, partyName, details }, options);
+  return createTask(db, warehouseId, { ...source, type, details }, options);
 }
 
 async function replaceCancelledTasks(db, actor, { type, sourceId, ...options }) {

@@ -1,7 +1,7 @@
 // "Pick the rest" of a short pick from another shelf, while packing has not started.
 import { getRemainingQuantity } from '@shelfhand/domain/flows/lines.js';
 import { subtractQuantities, sumQuantities } from '@shelfhand/domain/quantities.js';
-import { and, eq, inArray } from 'drizzle-orm';
+import { and, eq, inArray, ne } from 'drizzle-orm';
 import { salesOrderLines, salesOrders, taskLines, tasks } from '../../db/schema/index.js';
 import { createPickTask, reconcileSalesOrder } from '../../orders/picking.js';
 import { loadActiveTasks } from '../../orders/progress.js';
@@ -26,6 +26,7 @@ async function findRest(db, { type, taskId, lineId, qty: qtyShort }) {
       and(
         eq(taskLines.taskId, taskId),
         eq(taskLines.id, lineId),
+        ne(tasks.status, 'cancelled'),
         inArray(salesOrders.status, ['open', 'picking', 'picked']),
       ),
     );

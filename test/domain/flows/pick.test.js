@@ -142,6 +142,12 @@ describe('a freeze', () => {
     expect(startPickAtShelfA(ONE_SHELF, { freezes }).scanCode(towel).result).toBe('ok');
   });
 
+  test('still refuses the frozen item as such after its neighbour is picked', () => {
+    const pick = startPickAtShelfA([...ONE_SHELF, [shelfB, towel, 1]], { freezes });
+    pick.scanCode(towel);
+    expect(pick.scanCode(mug).message).toBe('Item frozen for counting.');
+  });
+
   test('sends the operator to the other lines first', () => {
     expect(startPick(TWO_SHELVES, { freezes }).getPrompt().lineNumber).toBe(2);
   });
@@ -168,6 +174,13 @@ describe('a reusable tote', () => {
     const pick = startPick(TWO_SHELVES);
     pick.scanCode('tote-12');
     expect(pick.getPrompt().toteCode).toBe('TOTE-12');
+  });
+
+  test('that holds the first pick cannot be swapped by a pick of the rest', () => {
+    const details = { toteCode: 'T000001', reusableToteCode: 'TOTE-7', isRemainder: true };
+    expect(startPick(TWO_SHELVES, { details }).scanCode('TOTE-8').message).toBe(
+      'That is TOTE-8. Scan tote TOTE-7.',
+    );
   });
 
   test('that holds another order is refused', () => {
