@@ -5,7 +5,7 @@ import { findQuantityFault } from '../quantities.js';
 const UNPAIRED_SURROGATE = /[\uD800-\uDFFF]/u;
 
 /** PostgreSQL stores neither NUL nor, in jsonb, an unpaired surrogate. */
-function isStorableText(text) {
+export function isStorableText(text) {
   return !text.includes('\0') && !UNPAIRED_SURROGATE.test(text);
 }
 

@@ -13,14 +13,15 @@ export const MAX_EXTRA_BARCODES = 50;
 const MAX_UNIT_LENGTH = 20;
 const MAX_PICK_SEQUENCE = 999_999_999;
 const UNSCANNABLE_MESSAGE = 'This holds a character that a scanner cannot read.';
-const RESERVED_MESSAGE = 'Codes that start with TOTE- are kept for reusable totes.';
+const NUMBERED_TOTE_PATTERN = /^TOTE-\d+$/;
+const TOTE_CODE_MESSAGE = 'Codes that start with TOTE- are kept for reusable totes.';
 
 function isScannable(code) {
   return code === '' || getScanKeys(code).length > 0;
 }
 
-function isUnreserved(code) {
-  return !isReusableToteKey(getCodeKey(code));
+function isToteCode(code) {
+  return isReusableToteKey(getCodeKey(code));
 }
 
 function isTimeZone(timeZone) {
@@ -33,12 +34,16 @@ function isTimeZone(timeZone) {
   }
 }
 
-function applyCodeRules(textSchema) {
-  return textSchema.refine(isScannable, UNSCANNABLE_MESSAGE).refine(isUnreserved, RESERVED_MESSAGE);
+function requireScannable(textSchema) {
+  return textSchema.refine(isScannable, UNSCANNABLE_MESSAGE);
 }
 
 function createCodeSchema(requiredMessage) {
-  return applyCodeRules(createTextSchema(requiredMessage, MAX_CODE_LENGTH));
+  return requireScannable(createTextSchema(requiredMessage, MAX_CODE_LENGTH));
+}
+
+function excludeToteCodes(codeSchema) {
+  return codeSchema.refine(code => !isToteCode(code), TOTE_CODE_MESSAGE);
 }
 
 /** Builds the body of a PATCH: any subset of `shape`, and `active`. */
@@ -46,8 +51,14 @@ function createChangeSchema(shape) {
   return z.object({ ...shape, active: z.boolean('Must be true or false.') }).partial();
 }
 
+// A SKU such as TOTE-BAG names a real product, and a registered code wins over a reusable tote.
+const skuSchema = createCodeSchema('Enter the SKU.').refine(
+  sku => !NUMBERED_TOTE_PATTERN.test(getCodeKey(sku)),
+  'TOTE- followed by a number is kept for reusable totes.',
+);
+
 // Left out or empty, it becomes the SKU or the location's code.
-const mainBarcodeSchema = applyCodeRules(createOptionalTextSchema(MAX_CODE_LENGTH)).optional();
+const mainBarcodeSchema = requireScannable(createOptionalTextSchema(MAX_CODE_LENGTH));
 
 const unitSchema = createTextSchema('Enter a unit, such as each or kg.', MAX_UNIT_LENGTH);
 const zoneSchema = z.enum(ZONES, 'Choose staging, storage, packing or dispatch.');
@@ -59,15 +70,15 @@ const pickSequenceSchema = z
   .nullish();
 
 const extraBarcodeSchema = z.object({
-  code: createCodeSchema('Scan or type the barcode.'),
+  code: excludeToteCodes(createCodeSchema('Scan or type the barcode.')),
   packQty: positiveQuantitySchema.default(1),
 });
 
 export const itemSchema = z.object({
-  sku: createCodeSchema('Enter the SKU.'),
+  sku: skuSchema,
   name: createTextSchema('Enter the name of the item.'),
   unit: unitSchema.default(DEFAULT_UNIT),
-  barcode: mainBarcodeSchema,
+  barcode: mainBarcodeSchema.optional(),
   barcodes: z
     .array(extraBarcodeSchema)
     .max(MAX_EXTRA_BARCODES, `An item takes at most ${MAX_EXTRA_BARCODES} more barcodes.`)
@@ -77,8 +88,8 @@ export const itemSchema = z.object({
 export const itemChangeSchema = createChangeSchema({ ...itemSchema.shape, unit: unitSchema });
 
 export const locationSchema = z.object({
-  code: createCodeSchema('Enter the location code.'),
-  barcode: mainBarcodeSchema,
+  code: excludeToteCodes(createCodeSchema('Enter the location code.')),
+  barcode: excludeToteCodes(mainBarcodeSchema).optional(),
   zone: zoneSchema,
   pickSeq: pickSequenceSchema,
 });
@@ -120,6 +131,9 @@ export const warehouseSchema = z.object({
  */
 export function findItemFaults({ sku, barcode, unit, barcodes }) {
   const faults = {};
+  if (isToteCode(barcode) && getCodeKey(barcode) !== getCodeKey(sku)) {
+    faults.barcode = TOTE_CODE_MESSAGE;
+  }
   const packQtyByKey = new Map([sku, barcode].map(code => [getCodeKey(code), 1]));
   barcodes.forEach(({ code, packQty }, index) => {
     const key = getCodeKey(code);

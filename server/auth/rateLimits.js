@@ -1,5 +1,5 @@
 import { RateLimiterMemory, RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible';
-import { HttpError } from '../http/errors.js';
+import { createRateLimitError } from '../http/errors.js';
 
 const MINUTE = 60;
 const QUARTER_HOUR = 15 * MINUTE;
@@ -24,7 +24,7 @@ async function consumePoint(limiter, key, reason) {
     }
     const retryAfterSeconds = Math.max(1, Math.ceil(rejection.msBeforeNext / 1000));
     const message = `${reason} Try again in ${describeWait(retryAfterSeconds)}.`;
-    throw new HttpError(429, 'rate_limited', message, { retryAfterSeconds });
+    throw createRateLimitError(message, retryAfterSeconds);
   }
 }
 

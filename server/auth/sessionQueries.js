@@ -2,13 +2,8 @@ import { and, eq, gt, not, sql } from 'drizzle-orm';
 import { memberships, sessions } from '../db/schema/index.js';
 import { matchSearch } from '../db/search.js';
 import { createNotFoundError } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
+import { fetchPage, sortNewestFirst } from '../http/paging.js';
 import { isRevokedFor } from './sessions.js';
-
-const NEWEST_FIRST = [
-  [sessions.createdAt, 'desc'],
-  [sessions.id, 'desc'],
-];
 
 /** Returns the membership of `userId` in the actor's warehouse, or throws a 404. */
 export async function getMembership(db, actor, userId) {
@@ -23,7 +18,7 @@ export async function getMembership(db, actor, userId) {
 }
 
 function listSessions(db, actor, query, condition) {
-  return fetchPage(query, NEWEST_FIRST, page =>
+  return fetchPage(query, sortNewestFirst(sessions), page =>
     db
       .select({
         id: sessions.id,

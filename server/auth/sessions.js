@@ -2,9 +2,9 @@ import { hash, randomBytes } from 'node:crypto';
 import { idSchema } from '@shelfhand/domain/schemas/fields.js';
 import { and, desc, eq, gt, sql } from 'drizzle-orm';
 import { memberships, sessions, users, warehouses } from '../db/schema/index.js';
+import { definePreparedStatement } from '../db/statements.js';
 
 const TOKEN_BYTES = 32;
-const sessionQueriesByDatabase = new WeakMap();
 
 function hashToken(token) {
   return hash('sha256', token, 'base64url');
@@ -16,8 +16,8 @@ export function isRevokedFor(warehouseId) {
 }
 
 /** Selects a session with its best membership: the requested one, else the oldest usable one. */
-function prepareSessionQuery(db) {
-  return db
+const selectSession = definePreparedStatement('find_session', db =>
+  db
     .select({
       sessionId: sessions.id,
       expiresAt: sessions.expiresAt,
@@ -42,9 +42,8 @@ function prepareSessionQuery(db) {
       isRevokedFor(memberships.warehouseId),
       memberships.createdAt,
       memberships.warehouseId,
-    )
-    .prepare('find_session');
-}
+    ),
+);
 
 /**
  * Resolves `token` to an actor in `preferredWarehouseId` if the user is a member there, else in
@@ -52,10 +51,7 @@ function prepareSessionQuery(db) {
  * Nothing is cached, so sign-out, deactivation and role changes apply to the next request.
  */
 export async function findSessionActor(db, token, preferredWarehouseId) {
-  if (!sessionQueriesByDatabase.has(db)) {
-    sessionQueriesByDatabase.set(db, prepareSessionQuery(db));
-  }
-  const [row] = await sessionQueriesByDatabase.get(db).execute({
+  const [row] = await selectSession(db, {
     tokenHash: hashToken(token),
     warehouseId: (preferredWarehouseId && idSchema.safeParse(preferredWarehouseId).data) || null,
   });

@@ -1,6 +1,7 @@
 // The only writer of `codes`, which makes each code mean one thing in a warehouse.
-import { getCodeKey } from '@shelfhand/domain/barcodes/codeKeys.js';
-import { describeCodeOwner, isReusableToteKey } from '@shelfhand/domain/codeEntries.js';
+import { getCodeKey, getScanKeys } from '@shelfhand/domain/barcodes/codeKeys.js';
+import { resolveCode } from '@shelfhand/domain/barcodes/resolveCode.js';
+import { findCodeClash } from '@shelfhand/domain/codeEntries.js';
 import { and, eq, isNotNull, sql } from 'drizzle-orm';
 import { codes } from '../db/schema/index.js';
 import { matchAny, selectRecords } from '../db/statements.js';
@@ -18,6 +19,12 @@ export async function findCodeEntries(db, warehouseId, keys) {
   return new Map(rows.map(({ key, entry }) => [key, entry]));
 }
 
+/** Returns the code entry that `rawScan` stands for, or undefined. */
+export async function findScannedEntry(db, warehouseId, rawScan) {
+  const entries = await findCodeEntries(db, warehouseId, getScanKeys(rawScan));
+  return resolveCode(rawScan, key => entries.get(key));
+}
+
 /** Flattens `owners` to one row per owner and key. The owner's first code with a key wins. */
 function listCodeRows(owners) {
   return owners.flatMap(owner => {
@@ -31,12 +38,7 @@ function listCodeRows(owners) {
   });
 }
 
-/** A SKU such as TOTE-BAG is exempt: it names a real product, and a registered code wins. */
-function isReservedForTotes({ key, code, entry }) {
-  return isReusableToteKey(key) && entry.kind !== 'tote' && code !== entry.sku;
-}
-
-async function findRowClashes(db, warehouseId, rows, ownerIds) {
+async function assertNoClash(db, warehouseId, rows, ownerIds) {
   const storedEntries = await findCodeEntries(
     db,
     warehouseId,
@@ -44,42 +46,23 @@ async function findRowClashes(db, warehouseId, rows, ownerIds) {
   );
   // The codes that these owners hold now are about to be replaced, so they are free.
   const takenEntries = new Map([...storedEntries].filter(([, entry]) => !ownerIds.has(entry.id)));
-  const clashes = [];
   for (const { ownerId, key, code, entry } of rows) {
-    const otherEntry = takenEntries.get(key);
-    if (otherEntry) {
-      const message = `${code} already belongs to ${describeCodeOwner(otherEntry)}.`;
-      clashes.push({ ownerId, code, otherEntry, message });
-    } else if (isReservedForTotes({ key, code, entry })) {
-      const message = `${code} cannot be used: codes that start with TOTE- are reusable totes.`;
-      clashes.push({ ownerId, code, otherEntry: null, message });
-    } else {
-      takenEntries.set(key, entry);
+    const clash = findCodeClash(code, takenEntries.get(key), ownerId);
+    if (clash) {
+      throw createConflictError(clash);
     }
+    takenEntries.set(key, entry);
   }
-  return clashes;
-}
-
-function getOwnerIds(owners) {
-  return new Set(owners.map(owner => owner.ownerId));
-}
-
-/** Lists `{ownerId, code, otherEntry, message}` for each code that `saveCodes` would refuse. */
-export function findCodeClashes(db, warehouseId, owners) {
-  return findRowClashes(db, warehouseId, listCodeRows(owners), getOwnerIds(owners));
 }
 
 /**
  * Replaces the codes of each of `owners`: `[{ownerId, codes: [{code, entry}]}]`.
- * Call it in a transaction. A clash throws a 409 whose details hold `clashingCode`.
+ * Call it in a transaction. A clash throws a 409 that names the other owner.
  */
 export async function saveCodes(db, warehouseId, owners) {
   const rows = listCodeRows(owners);
-  const ownerIds = getOwnerIds(owners);
-  const [clash] = await findRowClashes(db, warehouseId, rows, ownerIds);
-  if (clash) {
-    throw createConflictError(clash.message, { clashingCode: clash.code });
-  }
+  const ownerIds = new Set(owners.map(owner => owner.ownerId));
+  await assertNoClash(db, warehouseId, rows, ownerIds);
   await db
     .update(codes)
     .set({ entry: null, changedXid: sql`pg_current_xact_id()` })

@@ -1,9 +1,9 @@
 // When a count finds less than is reserved, open pick lines give way, least urgent first.
 import { getRemainingQuantity, replaceLines } from '@shelfhand/domain/flows/lines.js';
 import { subtractQuantities } from '@shelfhand/domain/quantities.js';
-import { ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
-import { and, desc, eq, inArray } from 'drizzle-orm';
+import { and, desc, eq } from 'drizzle-orm';
 import { discrepancies, taskLines, tasks } from '../db/schema/index.js';
+import { matchOpenPickLines } from '../tasks/conditions.js';
 import { loadTask } from '../tasks/snapshots.js';
 import { updateTask } from '../tasks/storage.js';
 
@@ -15,10 +15,7 @@ function listLinesLeastUrgentFirst(db, warehouseId, { itemId, locationId }) {
     .innerJoin(taskLines, eq(taskLines.taskId, tasks.id))
     .where(
       and(
-        eq(tasks.warehouseId, warehouseId),
-        inArray(tasks.status, ACTIVE_TASK_STATUSES),
-        eq(tasks.type, 'pick'),
-        eq(taskLines.status, 'open'),
+        matchOpenPickLines(warehouseId),
         eq(taskLines.itemId, itemId),
         eq(taskLines.fromLocationId, locationId),
       ),
@@ -54,19 +51,17 @@ export async function cutPickLines(
     const line = task.lines.find(({ id }) => id === lineId);
     const qty = Math.min(qtyLeft, getRemainingQuantity(line));
     await updateTask(db, task, { lines: replaceLines(task, [cutLine(line, qty, reason)]).lines });
-    await db
-      .insert(discrepancies)
-      .values({
-        warehouseId,
-        taskId,
-        type: 'short_pick',
-        lineId,
-        itemId,
-        locationId,
-        qty,
-        reason,
-        reportedBy: userId,
-      });
+    await db.insert(discrepancies).values({
+      warehouseId,
+      taskId,
+      type: 'short_pick',
+      lineId,
+      itemId,
+      locationId,
+      qty,
+      reason,
+      reportedBy: userId,
+    });
     qtyLeft = subtractQuantities(qtyLeft, qty);
     if (qtyLeft === 0) {
       return;

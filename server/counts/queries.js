@@ -1,4 +1,4 @@
-import { ACTIVE_COUNT_STATUSES, ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
+import { ACTIVE_COUNT_STATUSES } from '@shelfhand/domain/vocabulary.js';
 import { and, eq, getTableColumns, inArray, isNull, lt, notInArray, or, sql } from 'drizzle-orm';
 import { attachChildren, listIds, selectMemberName } from '../db/relatedRows.js';
 import {
@@ -12,12 +12,8 @@ import {
 } from '../db/schema/index.js';
 import { matchSearch } from '../db/search.js';
 import { createNotFoundError } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
-
-const NEWEST_FIRST = [
-  [counts.createdAt, 'desc'],
-  [counts.id, 'desc'],
-];
+import { fetchPage, sortNewestFirst } from '../http/paging.js';
+import { matchOpenPickLines } from '../tasks/conditions.js';
 
 const STATUS_GROUPS = {
   active: inArray(counts.status, ACTIVE_COUNT_STATUSES),
@@ -50,7 +46,7 @@ function selectLines(db, parentColumn, condition) {
 
 /** Lists counts, newest first, each with the lines of its current round. */
 export async function listCounts(db, { warehouseId }, query) {
-  const { data, next } = await fetchPage(query, NEWEST_FIRST, page =>
+  const { data, next } = await fetchPage(query, sortNewestFirst(counts), page =>
     db
       .select({
         ...getTableColumns(counts),
@@ -115,15 +111,9 @@ function listHeldPicks(db, count) {
       assigneeName: selectMemberName(count.warehouseId, tasks.assigneeId),
     })
     .from(tasks)
-    .innerJoin(taskLines, and(eq(taskLines.taskId, tasks.id), eq(taskLines.status, 'open')))
+    .innerJoin(taskLines, eq(taskLines.taskId, tasks.id))
     .innerJoin(freezes, and(eq(freezes.countId, count.id), freezes.active, coversLine))
-    .where(
-      and(
-        eq(tasks.warehouseId, count.warehouseId),
-        eq(tasks.type, 'pick'),
-        inArray(tasks.status, ACTIVE_TASK_STATUSES),
-      ),
-    )
+    .where(matchOpenPickLines(count.warehouseId))
     .orderBy(tasks.ref);
 }
 

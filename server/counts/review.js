@@ -5,7 +5,8 @@ import { and, eq, sql } from 'drizzle-orm';
 import { recordAudit } from '../audit/record.js';
 import { countLines, counts, freezes, stock } from '../db/schema/index.js';
 import { selectRecords } from '../db/statements.js';
-import { createConflictError, createNotFoundError } from '../http/errors.js';
+import { createConflictError } from '../http/errors.js';
+import { getRecord } from '../http/records.js';
 import { publishChange } from '../live/publish.js';
 import { recordMovements } from '../stock/ledger.js';
 import { isActiveOperator } from '../tasks/assignment.js';
@@ -14,15 +15,8 @@ import { loadTask } from '../tasks/snapshots.js';
 import { markTaskCancelled } from '../tasks/storage.js';
 import { cutPickLines } from './pickCuts.js';
 
-async function loadCount(db, warehouseId, countId) {
-  const [count] = await db
-    .select()
-    .from(counts)
-    .where(and(eq(counts.warehouseId, warehouseId), eq(counts.id, countId)));
-  if (!count) {
-    throw createNotFoundError('count');
-  }
-  return count;
+function loadCount(db, actor, id) {
+  return getRecord(db, actor, { table: counts, noun: 'count', id });
 }
 
 async function updateCount(db, countId, changes) {
@@ -64,7 +58,7 @@ export async function submitCount(db, actor, task) {
 
 /** Approving twice adjusts once. */
 export async function approveCount(db, actor, countId) {
-  const count = await loadCount(db, actor.warehouseId, countId);
+  const count = await loadCount(db, actor, countId);
   if (count.status === 'approved') {
     return;
   }
@@ -103,7 +97,7 @@ export async function approveCount(db, actor, countId) {
 /** Starts the next round and returns its task's id. By default it goes to the same operator. */
 export async function requestRecount(db, actor, countId, options) {
   const { warehouseId } = actor;
-  const count = await loadCount(db, warehouseId, countId);
+  const count = await loadCount(db, actor, countId);
   assertInReview(count);
   const lastTask = await loadTask(db, warehouseId, count.taskId);
   const round = count.round + 1;
@@ -133,7 +127,7 @@ export async function requestRecount(db, actor, countId, options) {
 
 /** Thaws the scope and leaves stock and figures as they are. */
 export async function cancelCount(db, actor, countId) {
-  const count = await loadCount(db, actor.warehouseId, countId);
+  const count = await loadCount(db, actor, countId);
   if (count.status === 'cancelled') {
     return;
   }
@@ -142,7 +136,8 @@ export async function cancelCount(db, actor, countId) {
   }
   const task = await loadTask(db, actor.warehouseId, count.taskId);
   if (ACTIVE_TASK_STATUSES.includes(task.status)) {
-    await markTaskCancelled(db, task);
+    // The cursor's undo record holds the last figure, which the operator could read back.
+    await markTaskCancelled(db, { ...task, cursor: {} });
   }
   await db.delete(freezes).where(eq(freezes.countId, countId));
   await closeCount(db, actor, count, 'cancelled', `Cancelled count ${count.ref}`);

@@ -1,12 +1,12 @@
 // Works out what a count would freeze and count, and what stands in its way.
 import { MAX_COUNT_LINES } from '@shelfhand/domain/limits.js';
-import { ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
-import { and, eq, gt, inArray } from 'drizzle-orm';
+import { and, eq, gt } from 'drizzle-orm';
 import { listIds, selectMemberName } from '../db/relatedRows.js';
 import { counts, freezes, items, locations, stock, taskLines, tasks } from '../db/schema/index.js';
 import { matchAny } from '../db/statements.js';
 import { createRuleError } from '../http/errors.js';
 import { formatTaskName } from '../tasks/assignment.js';
+import { matchActiveTasks, matchOpenPickLines } from '../tasks/conditions.js';
 
 const PREVIEW_LINE_COUNT = 100;
 
@@ -129,13 +129,7 @@ function listActiveTaskLines(db, warehouseId, condition) {
     })
     .from(tasks)
     .innerJoin(taskLines, eq(taskLines.taskId, tasks.id))
-    .where(
-      and(
-        eq(tasks.warehouseId, warehouseId),
-        inArray(tasks.status, ACTIVE_TASK_STATUSES),
-        condition,
-      ),
-    );
+    .where(condition);
 }
 
 /** Returns why a count of `scope` cannot open now, or null. */
@@ -153,6 +147,7 @@ export async function findScopeBlocker(db, warehouseId, { locationIds, coversPai
     return `This overlaps count ${overlap.ref}. Approve or cancel that one first.`;
   }
   const isPlacedInScope = and(
+    matchActiveTasks(warehouseId),
     eq(tasks.type, 'putaway'),
     eq(taskLines.status, 'done'),
     matchAny(taskLines.toLocationId, locationIds),
@@ -166,8 +161,7 @@ export async function findScopeBlocker(db, warehouseId, { locationIds, coversPai
 export async function previewCount(db, { warehouseId }, input) {
   const scope = await resolveScope(db, warehouseId, input);
   const isPickedInScope = and(
-    eq(tasks.type, 'pick'),
-    eq(taskLines.status, 'open'),
+    matchOpenPickLines(warehouseId),
     matchAny(taskLines.fromLocationId, scope.locationIds),
   );
   const pickLines = await listActiveTaskLines(db, warehouseId, isPickedInScope);

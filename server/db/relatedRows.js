@@ -1,7 +1,4 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
-import { matchSearch } from './search.js';
-
-const MAX_RARE_MATCHES = 500;
+import { sql } from 'drizzle-orm';
 
 /** The name that the user in column `userId` has in the warehouse; null if there is no user. */
 export function selectMemberName(warehouseId, userId) {
@@ -21,19 +18,4 @@ export function attachChildren(parents, field, children) {
 
 export function listIds(rows) {
   return rows.map(row => row.id);
-}
-
-/**
- * The condition that the row of `table`, which the query joins by `foreignKey`, has `text` in one
- * of `columns`. Rare text is resolved to ids through the search index. Common text is tested row
- * by row instead, which fills a page sooner than collecting every match would.
- */
-export async function matchJoinedSearch(db, warehouseId, text, { table, foreignKey, columns }) {
-  const hasText = matchSearch(text, columns);
-  const matches = await db
-    .select({ id: table.id })
-    .from(table)
-    .where(and(eq(table.warehouseId, warehouseId), hasText))
-    .limit(MAX_RARE_MATCHES + 1);
-  return matches.length > MAX_RARE_MATCHES ? hasText : inArray(foreignKey, listIds(matches));
 }

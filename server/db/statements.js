@@ -1,5 +1,6 @@
 // Building blocks for statements that run on every scan or take a whole list of rows.
 import { sql } from 'drizzle-orm';
+import { splitIntoBatches } from './batches.js';
 
 /** Returns `(db, values) => rows`. The query is built and prepared once per Drizzle instance. */
 export function definePreparedStatement(name, buildQuery) {
@@ -35,11 +36,9 @@ export function matchAny(column, values) {
   return sql`${column} = any(${sql.param(values)})`;
 }
 
-const ROWS_PER_INSERT = 1000;
-
 /** Inserts any number of rows, in batches that stay under PostgreSQL's parameter limit. */
 export async function insertRows(db, table, rows) {
-  for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
-    await db.insert(table).values(rows.slice(start, start + ROWS_PER_INSERT));
+  for (const batch of splitIntoBatches(rows)) {
+    await db.insert(table).values(batch);
   }
 }

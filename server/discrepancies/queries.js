@@ -1,14 +1,11 @@
 import { and, eq, or } from 'drizzle-orm';
-import { matchJoinedSearch, selectMemberName } from '../db/relatedRows.js';
+import { selectMemberName } from '../db/relatedRows.js';
 import { counts, discrepancies, items, locations, tasks } from '../db/schema/index.js';
+import { matchJoinedRow, matchSearch } from '../db/search.js';
 import { createNotFoundError } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
+import { fetchPage, sortNewestFirst } from '../http/paging.js';
+import { matchFilter } from '../http/records.js';
 import { listRemedies } from './remedies.js';
-
-const NEWEST_FIRST = [
-  [discrepancies.createdAt, 'desc'],
-  [discrepancies.id, 'desc'],
-];
 
 const SEARCHED_JOINS = [
   { table: tasks, foreignKey: discrepancies.taskId, columns: [tasks.ref, tasks.partyName] },
@@ -16,7 +13,9 @@ const SEARCHED_JOINS = [
 ];
 
 async function matchDiscrepancySearch(db, warehouseId, text) {
-  const conditions = SEARCHED_JOINS.map(join => matchJoinedSearch(db, warehouseId, text, join));
+  const conditions = SEARCHED_JOINS.map(({ columns, ...join }) =>
+    matchJoinedRow(db, warehouseId, { ...join, condition: matchSearch(text, columns) }),
+  );
   return or(...(await Promise.all(conditions)));
 }
 
@@ -54,7 +53,7 @@ export async function listDiscrepancies(db, { warehouseId }, query) {
   const searchCondition = query.q
     ? await matchDiscrepancySearch(db, warehouseId, query.q)
     : undefined;
-  return fetchPage(query, NEWEST_FIRST, page =>
+  return fetchPage(query, sortNewestFirst(discrepancies), page =>
     db
       .select({ ...getDiscrepancyFields(warehouseId), cursor: page.cursor })
       .from(discrepancies)
@@ -67,7 +66,7 @@ export async function listDiscrepancies(db, { warehouseId }, query) {
           query.id && eq(discrepancies.id, query.id),
           query.type && eq(discrepancies.type, query.type),
           query.taskId && eq(discrepancies.taskId, query.taskId),
-          query.resolved === undefined ? undefined : eq(discrepancies.resolved, query.resolved),
+          matchFilter(discrepancies.resolved, query.resolved),
           searchCondition,
           page.condition,
         ),

@@ -1,6 +1,6 @@
 import { pipeline } from 'node:stream/promises';
 import { closeDatabase, openDatabase, withConnection } from '../db/connection.js';
-import { HttpError } from '../http/errors.js';
+import { createBusyError } from '../http/errors.js';
 import { formatCsvHeader, formatCsvRows } from './csv.js';
 
 // Small enough that formatting one batch delays a scan by a few milliseconds at most.
@@ -40,8 +40,7 @@ async function streamCursor(client, response, { query, headings, fileName }) {
  */
 export async function streamQuery(databaseUrl, response, file) {
   if (runningExportCount >= MAX_RUNNING_EXPORTS) {
-    const message = 'The server is busy with other exports. Try again in a minute.';
-    throw new HttpError(429, 'rate_limited', message, { retryAfterSeconds: 60 });
+    throw createBusyError('exports');
   }
   const db = openDatabase(databaseUrl, { poolSize: 1 });
   runningExportCount += 1;

@@ -35,6 +35,16 @@ export function createRuleError(message, details) {
   return new HttpError(422, 'rule_not_met', message, details);
 }
 
+export function createRateLimitError(message, retryAfterSeconds) {
+  return new HttpError(429, 'rate_limited', message, { retryAfterSeconds });
+}
+
+/** `activity` is a plural noun, such as "imports". */
+export function createBusyError(activity) {
+  const message = `The server is busy with other ${activity}. Try again in a minute.`;
+  return createRateLimitError(message, 60);
+}
+
 /** Maps any thrown value to the HttpError that the client receives. */
 export function toHttpError(error) {
   if (error instanceof HttpError) {

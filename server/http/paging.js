@@ -22,17 +22,24 @@ export const pageQuerySchema = z.object({
   cursor: z.string().max(MAX_CURSOR_LENGTH).optional(),
 });
 
-function encodeCursor(values) {
-  return Buffer.from(JSON.stringify(values)).toString('base64url');
+export function encodeCursor(position) {
+  return Buffer.from(JSON.stringify(position)).toString('base64url');
 }
 
-function decodeCursor(cursor, keyCount) {
+export function decodeCursor(cursor, schema) {
   try {
-    const values = JSON.parse(Buffer.from(cursor, 'base64url').toString());
-    return z.array(z.string()).length(keyCount).parse(values);
+    return schema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
   } catch {
     throw new HttpError(400, 'invalid_input', 'cursor: not a value that this list returned.');
   }
+}
+
+/** Returns sort keys for `fetchPage`. */
+export function sortNewestFirst(table, timeColumn = table.createdAt) {
+  return [
+    [timeColumn, 'desc'],
+    [table.id, 'desc'],
+  ];
 }
 
 /** The condition that a row sorts after the row whose sort keys are `values`. */
@@ -62,7 +69,10 @@ export async function fetchPage({ limit = DEFAULT_PAGE_SIZE, cursor }, sortKeys,
   const rows = await buildSelect({
     cursor: sql`json_build_array(${sql.join(keysAsText, sql`, `)})`,
     condition: cursor
-      ? buildAfterCondition(sortKeys, decodeCursor(cursor, sortKeys.length))
+      ? buildAfterCondition(
+          sortKeys,
+          decodeCursor(cursor, z.array(z.string()).length(sortKeys.length)),
+        )
       : undefined,
   })
     .orderBy(...sortKeys.map(([column, direction]) => DIRECTIONS[direction].buildOrder(column)))

@@ -1,3 +1,4 @@
+import { isStorableText } from '@shelfhand/domain/schemas/fields.js';
 import { z } from 'zod';
 import { HttpError } from './errors.js';
 
@@ -25,7 +26,7 @@ function createInputError(status, issues) {
 /** Returns the path of the first string that PostgreSQL cannot store, or null. */
 function findBinaryText(value) {
   if (typeof value === 'string') {
-    return value.includes('\0') || !value.isWellFormed() ? [] : null;
+    return isStorableText(value) ? null : [];
   }
   if (value !== null && typeof value === 'object') {
     for (const [key, child] of Object.entries(value)) {

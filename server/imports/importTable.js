@@ -8,9 +8,9 @@
 import { IMPORT_KINDS } from '@shelfhand/domain/imports.js';
 import { formatCount } from '@shelfhand/domain/messages.js';
 import { recordAudit } from '../audit/record.js';
+import { splitIntoBatches } from '../db/batches.js';
 import { lockName } from '../db/locks.js';
 import { PURCHASE_ORDER, SALES_ORDER } from '../orders/kinds.js';
-import { splitIntoBatches } from './batches.js';
 import { createFaultList } from './faults.js';
 import { createItemImporter } from './importers/items.js';
 import { createLocationImporter } from './importers/locations.js';
@@ -25,8 +25,8 @@ const IMPORTER_FACTORIES = {
   items: createItemImporter,
   locations: createLocationImporter,
   stock: createStockImporter,
-  'purchase-orders': context => createOrderImporter(context, PURCHASE_ORDER, 'supplierName'),
-  'sales-orders': context => createOrderImporter(context, SALES_ORDER, 'customerName'),
+  'purchase-orders': context => createOrderImporter(context, PURCHASE_ORDER),
+  'sales-orders': context => createOrderImporter(context, SALES_ORDER),
 };
 
 async function runStage(stage, values, processBatch, onProgress) {

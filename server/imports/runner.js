@@ -1,5 +1,5 @@
 import { Piscina } from 'piscina';
-import { HttpError } from '../http/errors.js';
+import { createBusyError } from '../http/errors.js';
 import { createSizeError } from './reading/fileErrors.js';
 
 const MAX_RUNNING_IMPORTS = 2;
@@ -22,8 +22,7 @@ const pool = new Piscina({
 /** Runs `job` in worker.js, and resolves to `{status, body}`. */
 export async function runImport(job) {
   if (pool.queueSize >= MAX_WAITING_IMPORTS) {
-    const message = 'The server is busy with other imports. Try again in a minute.';
-    throw new HttpError(429, 'rate_limited', message, { retryAfterSeconds: 60 });
+    throw createBusyError('imports');
   }
   try {
     return await pool.run(job, { signal: AbortSignal.timeout(TIMEOUT_MS) });

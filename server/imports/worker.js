@@ -2,6 +2,7 @@
 import { hash } from 'node:crypto';
 import { IMPORT_KINDS } from '@shelfhand/domain/imports.js';
 import { closeDatabase, openDatabase } from '../db/connection.js';
+import { unwrapQueryError } from '../db/errors.js';
 import { runTransaction } from '../db/transaction.js';
 import { toHttpError } from '../http/errors.js';
 import { runIdempotentWrite } from '../http/idempotency.js';
@@ -32,7 +33,7 @@ export default async function answerImport({ databaseUrl, ...job }) {
     const httpError = toHttpError(error);
     if (httpError.status === 500) {
       // Drizzle's wrapper quotes the query's parameters, which here are the file's rows.
-      throw error.cause ?? error;
+      throw unwrapQueryError(error);
     }
     return { status: httpError.status, body: httpError.toBody() };
   } finally {

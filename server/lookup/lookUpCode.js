@@ -1,7 +1,6 @@
-import { getScanKeys, getScanText } from '@shelfhand/domain/barcodes/codeKeys.js';
-import { resolveCode } from '@shelfhand/domain/barcodes/resolveCode.js';
+import { getScanText } from '@shelfhand/domain/barcodes/codeKeys.js';
 import { UNKNOWN_CODE_MESSAGE } from '@shelfhand/domain/messages.js';
-import { findCodeEntries } from '../codes/registry.js';
+import { findScannedEntry } from '../codes/registry.js';
 import { findOrdersByRef, getOrderState, getShipmentState } from './orderQueries.js';
 import { listItemStock, listLocationStock } from './stockQueries.js';
 
@@ -15,8 +14,7 @@ const DETAIL_LOADERS = {
 
 /** Answers with the code's entry and its details. A registered code wins over an order reference. */
 export async function lookUpCode(db, actor, rawScan) {
-  const entries = await findCodeEntries(db, actor.warehouseId, getScanKeys(rawScan));
-  const entry = resolveCode(rawScan, key => entries.get(key));
+  const entry = await findScannedEntry(db, actor.warehouseId, rawScan);
   if (entry) {
     const packQty = actor.role === 'supervisor' ? entry.packQty : undefined;
     const details = await DETAIL_LOADERS[entry.kind](db, actor, entry.id);

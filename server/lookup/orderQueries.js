@@ -1,26 +1,12 @@
 import { ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 import { selectMemberName } from '../db/relatedRows.js';
-import {
-  couriers,
-  handovers,
-  parcels,
-  purchaseOrders,
-  salesOrders,
-  shipments,
-  tasks,
-} from '../db/schema/index.js';
+import { couriers, handovers, parcels, salesOrders, shipments, tasks } from '../db/schema/index.js';
+import { PURCHASE_ORDER, SALES_ORDER } from '../orders/kinds.js';
 
-const SALES = { type: 'sales', table: salesOrders, partyName: salesOrders.customerName };
-const PURCHASE = {
-  type: 'purchase',
-  table: purchaseOrders,
-  partyName: purchaseOrders.supplierName,
-};
-
-async function listOrders(db, actor, { type, table, partyName }, condition) {
+async function listOrders(db, actor, { type, table, partyField }, condition) {
   const rows = await db
-    .select({ id: table.id, ref: table.ref, partyName, status: table.status })
+    .select({ id: table.id, ref: table.ref, partyName: table[partyField], status: table.status })
     .from(table)
     .where(and(eq(table.warehouseId, actor.warehouseId), condition));
   return rows.map(row => ({ ...row, type }));
@@ -52,7 +38,7 @@ function listActiveTasks(db, actor, orders) {
 /** A sales order and a purchase order can share `ref`, so both are returned. */
 export async function findOrdersByRef(db, actor, ref) {
   const orderLists = await Promise.all(
-    [SALES, PURCHASE].map(kind =>
+    [SALES_ORDER, PURCHASE_ORDER].map(kind =>
       listOrders(db, actor, kind, sql`lower(${kind.table.ref}) = lower(${ref})`),
     ),
   );
@@ -61,7 +47,7 @@ export async function findOrdersByRef(db, actor, ref) {
 }
 
 export async function getOrderState(db, actor, salesOrderId) {
-  const orders = await listOrders(db, actor, SALES, eq(salesOrders.id, salesOrderId));
+  const orders = await listOrders(db, actor, SALES_ORDER, eq(salesOrders.id, salesOrderId));
   return { orders, tasks: await listActiveTasks(db, actor, orders) };
 }
 

@@ -1,22 +1,20 @@
-import { getCodeKey, getScanKeys } from '@shelfhand/domain/barcodes/codeKeys.js';
-import { describeCodeOwner } from '@shelfhand/domain/codeEntries.js';
+import { getCodeKey } from '@shelfhand/domain/barcodes/codeKeys.js';
+import { findCodeClash } from '@shelfhand/domain/codeEntries.js';
 import { eq, or } from 'drizzle-orm';
-import { findCodeEntries } from '../codes/registry.js';
+import { findCodeEntries, findScannedEntry } from '../codes/registry.js';
 import { matchSearch } from '../db/search.js';
 import { createConflictError } from '../http/errors.js';
 
 /**
  * The condition that one of `textColumns` contains `text`, or that `text`, read as a scan, belongs
- * to the record in `idColumn`. Undefined if `text` is empty.
+ * to the row of `table`. Undefined if `text` is empty.
  */
-export async function matchTextOrScan(db, actor, text, { textColumns, idColumn }) {
+export async function matchTextOrScan(db, actor, text, { table, textColumns }) {
   if (!text) {
     return undefined;
   }
-  const keys = getScanKeys(text);
-  const entries = await findCodeEntries(db, actor.warehouseId, keys);
-  const owner = keys.map(key => entries.get(key)).find(Boolean);
-  return or(matchSearch(text, textColumns), owner && eq(idColumn, owner.id));
+  const entry = await findScannedEntry(db, actor.warehouseId, text);
+  return or(matchSearch(text, textColumns), entry?.id ? eq(table.id, entry.id) : undefined);
 }
 
 /**
@@ -27,10 +25,8 @@ export async function assertCodesFree(db, actor, ownerId, codesByField) {
   const keys = Object.values(codesByField).map(getCodeKey);
   const entries = await findCodeEntries(db, actor.warehouseId, keys);
   const faults = Object.entries(codesByField).flatMap(([field, code]) => {
-    const entry = entries.get(getCodeKey(code));
-    return entry && entry.id !== ownerId
-      ? [[field, `${code} already belongs to ${describeCodeOwner(entry)}.`]]
-      : [];
+    const clash = findCodeClash(code, entries.get(getCodeKey(code)), ownerId);
+    return clash ? [[field, clash]] : [];
   });
   if (faults.length > 0) {
     const [[, message]] = faults;

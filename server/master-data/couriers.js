@@ -4,8 +4,9 @@ import { couriers } from '../db/schema/index.js';
 import { matchSearch } from '../db/search.js';
 import { createConflictError } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
+import { getRecord, matchFilter } from '../http/records.js';
 import { publishChange } from '../live/publish.js';
-import { auditChange, getRecord, matchFilter } from './records.js';
+import { auditChange } from './records.js';
 
 const foldedName = sql`lower(${couriers.name})`;
 
@@ -60,11 +61,11 @@ export function getCourier(db, actor, id) {
 }
 
 /** Needs the exclusive warehouse lock. */
-export async function createCourier(db, actor, { name }) {
+export async function createCourier(db, actor, { name, active }) {
   await assertNameFree(db, actor, { name });
   const [courier] = await db
     .insert(couriers)
-    .values({ warehouseId: actor.warehouseId, name })
+    .values({ warehouseId: actor.warehouseId, name, active })
     .returning();
   await recordAudit(db, actor, {
     action: 'courier.created',

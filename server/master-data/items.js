@@ -1,15 +1,16 @@
 import { listItemCodes } from '@shelfhand/domain/codeEntries.js';
 import { isMeasuredUnit } from '@shelfhand/domain/quantities.js';
 import { findItemFaults } from '@shelfhand/domain/schemas/masterData.js';
-import { and, eq, getTableColumns } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { saveCodes } from '../codes/registry.js';
 import { recordAudit } from '../audit/record.js';
 import { items } from '../db/schema/index.js';
-import { fetchPage } from '../http/paging.js';
+import { getRecord } from '../http/records.js';
 import { publishChange } from '../live/publish.js';
-import { attachItemTotals, matchItemStock } from '../stock/totals.js';
-import { assertCodesFree, matchTextOrScan } from './codeLookup.js';
-import { assertNoFaults, auditChange, getRecord, matchFilter } from './records.js';
+import { attachItemTotals } from '../stock/totals.js';
+import { assertCodesFree } from './codeLookup.js';
+import { fetchRecordPage, ITEM_LISTING } from './listing.js';
+import { assertNoFaults, auditChange } from './records.js';
 import { assertItemUnused } from './usage.js';
 
 function getItemRow(db, actor, id) {
@@ -36,24 +37,7 @@ function changesQuantityMeaning(oldUnit, newUnit) {
 }
 
 export async function listItems(db, actor, query) {
-  const searchCondition = await matchTextOrScan(db, actor, query.q, {
-    textColumns: [items.sku, items.name],
-    idColumn: items.id,
-  });
-  const { data, next } = await fetchPage(query, [[items.sku, 'asc']], page =>
-    db
-      .select({ ...getTableColumns(items), cursor: page.cursor })
-      .from(items)
-      .where(
-        and(
-          eq(items.warehouseId, actor.warehouseId),
-          matchFilter(items.active, query.active),
-          matchItemStock(db, query.stock),
-          searchCondition,
-          page.condition,
-        ),
-      ),
-  );
+  const { data, next } = await fetchRecordPage(db, actor, query, ITEM_LISTING);
   return { data: await attachItemTotals(db, data), next };
 }
 

@@ -1,15 +1,16 @@
 import { listLocationCodes } from '@shelfhand/domain/codeEntries.js';
 import { expandRack } from '@shelfhand/domain/racks.js';
-import { and, eq, getTableColumns, max } from 'drizzle-orm';
+import { and, eq, max } from 'drizzle-orm';
 import { recordAudit } from '../audit/record.js';
 import { saveCodes } from '../codes/registry.js';
 import { locations } from '../db/schema/index.js';
 import { createRuleError } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
+import { getRecord, matchFilter } from '../http/records.js';
 import { publishChange } from '../live/publish.js';
-import { attachLocationTotals, matchLocationStock } from '../stock/totals.js';
-import { assertCodesFree, matchTextOrScan } from './codeLookup.js';
-import { auditChange, getRecord, matchFilter } from './records.js';
+import { attachLocationTotals } from '../stock/totals.js';
+import { assertCodesFree } from './codeLookup.js';
+import { fetchRecordPage, LOCATION_LISTING } from './listing.js';
+import { auditChange } from './records.js';
 import { assertLocationUnused } from './usage.js';
 
 // Leaves room to put a location between two others without renumbering.
@@ -37,12 +38,13 @@ export async function getNextPickSequence(db, actor, zone) {
 }
 
 /** Inserts `labels`, each `{code, barcode}`, in walking order from `pickSeq`. */
-async function insertLocations(db, actor, labels, { zone, pickSeq }) {
+async function insertLocations(db, actor, labels, { zone, pickSeq, active }) {
   const firstPickSeq = pickSeq ?? (await getNextPickSequence(db, actor, zone));
   const values = labels.map((label, index) => ({
     ...label,
     warehouseId: actor.warehouseId,
     zone,
+    active,
     pickSeq: firstPickSeq + index * PICK_SEQUENCE_STEP,
   }));
   const rows = await db.insert(locations).values(values).returning();
@@ -51,25 +53,8 @@ async function insertLocations(db, actor, labels, { zone, pickSeq }) {
 }
 
 export async function listLocations(db, actor, query) {
-  const searchCondition = await matchTextOrScan(db, actor, query.q, {
-    textColumns: [locations.code],
-    idColumn: locations.id,
-  });
-  const { data, next } = await fetchPage(query, [[locations.code, 'asc']], page =>
-    db
-      .select({ ...getTableColumns(locations), cursor: page.cursor })
-      .from(locations)
-      .where(
-        and(
-          eq(locations.warehouseId, actor.warehouseId),
-          matchFilter(locations.active, query.active),
-          matchFilter(locations.zone, query.zone),
-          matchLocationStock(db, query.stock),
-          searchCondition,
-          page.condition,
-        ),
-      ),
-  );
+  const isInZone = matchFilter(locations.zone, query.zone);
+  const { data, next } = await fetchRecordPage(db, actor, query, LOCATION_LISTING, isInZone);
   return { data: await attachLocationTotals(db, data), next };
 }
 

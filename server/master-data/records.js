@@ -1,8 +1,7 @@
 // What items, locations, couriers and users have in common.
-import { and, eq } from 'drizzle-orm';
 import { isDeepStrictEqual } from 'node:util';
 import { recordAudit } from '../audit/record.js';
-import { createNotFoundError, createRuleError } from '../http/errors.js';
+import { createRuleError } from '../http/errors.js';
 
 const FIELD_LABELS = {
   sku: 'SKU',
@@ -12,23 +11,6 @@ const FIELD_LABELS = {
   timezone: 'time zone',
   assignFollowOnTasks: 'follow-on tasks',
 };
-
-/** The condition that `column` equals `value`; undefined if `value` is. */
-export function matchFilter(column, value) {
-  return value === undefined ? undefined : eq(column, value);
-}
-
-/** Returns the row `id` of `table` in the actor's warehouse, or throws a 404 that names `noun`. */
-export async function getRecord(db, actor, { table, noun, id }) {
-  const [record] = await db
-    .select()
-    .from(table)
-    .where(and(eq(table.warehouseId, actor.warehouseId), eq(table.id, id)));
-  if (!record) {
-    throw createNotFoundError(noun);
-  }
-  return record;
-}
 
 /** Throws a 422 if `fields`, messages by field path, is not empty. */
 export function assertNoFaults(fields) {

@@ -50,7 +50,7 @@ function defineRecordRoutes({ noun, filters, schema, changeSchema, createLock, s
       method: 'post',
       path,
       summary: `Add one ${noun}`,
-      body: schema,
+      body: schema.extend({ active: changeSchema.shape.active }),
       lock: createLock,
       handle: ({ db, actor, body }) => service.create(db, actor, body),
     },

@@ -1,45 +1,24 @@
 // Finds the stock and open work that keep an item or a location from being deactivated or redefined.
 import { formatItemQuantity } from '@shelfhand/domain/quantities.js';
-import {
-  ACTIVE_COUNT_STATUSES,
-  ACTIVE_TASK_STATUSES,
-  TASK_TYPE_LABELS,
-} from '@shelfhand/domain/vocabulary.js';
-import { and, eq, gt, inArray, ne, or } from 'drizzle-orm';
+import { ACTIVE_COUNT_STATUSES, TASK_TYPE_LABELS } from '@shelfhand/domain/vocabulary.js';
+import { and, eq, gt, inArray, or } from 'drizzle-orm';
 import {
   countLines,
   counts,
   freezes,
   items,
   locations,
-  purchaseOrderLines,
-  purchaseOrders,
-  salesOrderLines,
-  salesOrders,
   stock,
   taskLines,
   tasks,
 } from '../db/schema/index.js';
 import { createRuleError } from '../http/errors.js';
+import { PURCHASE_ORDER, SALES_ORDER } from '../orders/kinds.js';
+import { matchActiveTasks } from '../tasks/conditions.js';
 
 const MAX_NAMED_USES = 3;
 // One more than is named, to learn whether there are others.
 const QUERY_LIMIT = MAX_NAMED_USES + 1;
-
-const ORDER_KINDS = [
-  {
-    noun: 'purchase order',
-    orders: purchaseOrders,
-    lines: purchaseOrderLines,
-    statuses: ['open', 'receiving'],
-  },
-  {
-    noun: 'sales order',
-    orders: salesOrders,
-    lines: salesOrderLines,
-    statuses: ['open', 'picking', 'picked', 'packed'],
-  },
-];
 
 const listFormat = new Intl.ListFormat('en-GB');
 
@@ -55,30 +34,29 @@ async function describeStock(db, condition) {
   return rows.map(row => `stock of ${formatItemQuantity(row.qty, row)} at ${row.code}`);
 }
 
-/** Leaves count tasks to `describeCounts`, which also finds a count in review. */
 async function describeTasks(db, warehouseId, lineCondition) {
   const rows = await db
     .selectDistinct({ type: tasks.type, ref: tasks.ref })
     .from(tasks)
     .innerJoin(taskLines, and(eq(taskLines.taskId, tasks.id), lineCondition))
-    .where(
-      and(
-        eq(tasks.warehouseId, warehouseId),
-        inArray(tasks.status, ACTIVE_TASK_STATUSES),
-        ne(tasks.type, 'count'),
-      ),
-    )
+    .where(matchActiveTasks(warehouseId))
     .orderBy(tasks.ref)
     .limit(QUERY_LIMIT);
-  return rows.map(task => `${TASK_TYPE_LABELS[task.type].toLowerCase()} task ${task.ref}`);
+  return rows.map(({ type, ref }) =>
+    type === 'count' ? `count ${ref}` : `${TASK_TYPE_LABELS[type].toLowerCase()} task ${ref}`,
+  );
 }
 
-async function describeOrders(db, itemId, { noun, orders, lines, statuses }) {
+async function describeOrders(
+  db,
+  itemId,
+  { noun, table: orders, lineTable: lines, activeStatuses },
+) {
   const rows = await db
     .selectDistinct({ ref: orders.ref })
     .from(lines)
     .innerJoin(orders, eq(orders.id, lines.orderId))
-    .where(and(eq(lines.itemId, itemId), inArray(orders.status, statuses)))
+    .where(and(eq(lines.itemId, itemId), inArray(orders.status, activeStatuses)))
     .orderBy(orders.ref)
     .limit(QUERY_LIMIT);
   return rows.map(order => `${noun} ${order.ref}`);
@@ -96,7 +74,9 @@ async function describeCounts(db, warehouseId, scopeTable, scopeCondition) {
   return rows.map(count => `count ${count.ref}`);
 }
 
-function assertNoUses(uses, field, refusal) {
+function assertNoUses(descriptions, field, refusal) {
+  // A count under way is found both by its scope and by its task, which may have more lines.
+  const uses = [...new Set(descriptions)];
   if (uses.length === 0) {
     return;
   }
@@ -112,7 +92,7 @@ export async function assertItemUnused(db, item, field, refusal) {
     ...(await describeTasks(db, item.warehouseId, eq(taskLines.itemId, item.id))),
     ...(await describeCounts(db, item.warehouseId, countLines, eq(countLines.itemId, item.id))),
   ];
-  for (const orderKind of ORDER_KINDS) {
+  for (const orderKind of [PURCHASE_ORDER, SALES_ORDER]) {
     uses.push(...(await describeOrders(db, item.id, orderKind)));
   }
   assertNoUses(uses, field, refusal);

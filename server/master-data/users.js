@@ -8,9 +8,10 @@ import { memberships, tasks, users } from '../db/schema/index.js';
 import { matchSearch } from '../db/search.js';
 import { createConflictError, createNotFoundError, createRuleError } from '../http/errors.js';
 import { fetchPage } from '../http/paging.js';
+import { matchFilter } from '../http/records.js';
 import { publishChange } from '../live/publish.js';
 import { reopenTasksOfUser } from '../tasks/assignment.js';
-import { auditChange, matchFilter } from './records.js';
+import { auditChange } from './records.js';
 
 const SORT_KEYS = [
   [sql`lower(${memberships.displayName})`, 'asc'],
@@ -87,11 +88,11 @@ export async function getUser(db, actor, id) {
   return user;
 }
 
-export async function createUser(db, actor, { email, displayName, role }) {
+export async function createUser(db, actor, { email, displayName, role, active }) {
   const userId = await findOrCreateUser(db, email);
   const { rowCount } = await db
     .insert(memberships)
-    .values({ warehouseId: actor.warehouseId, userId, displayName, role })
+    .values({ warehouseId: actor.warehouseId, userId, displayName, role, active })
     .onConflictDoNothing();
   const user = await getUser(db, actor, userId);
   if (rowCount === 0) {

@@ -3,7 +3,8 @@ import { subtractQuantities } from '@shelfhand/domain/quantities.js';
 import { and, eq, sql } from 'drizzle-orm';
 import { salesOrders } from '../db/schema/index.js';
 import { createConflictError } from '../http/errors.js';
-import { createSalesOrder } from './editing.js';
+import { createOrder } from './editing.js';
+import { SALES_ORDER } from './kinds.js';
 import { lockSalesOrder } from './locking.js';
 import { updateSalesOrder } from './progress.js';
 
@@ -39,7 +40,7 @@ export async function reorderBalance(db, actor, orderId) {
     throw createConflictError(`Nothing on ${order.ref} was short.`);
   }
   const ref = await generateBalanceRef(db, order);
-  const balanceOrder = await createSalesOrder(db, actor, {
+  const balanceOrder = await createOrder(db, actor, SALES_ORDER, {
     ref,
     customerName: order.customerName,
     lines,

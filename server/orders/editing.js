@@ -3,12 +3,12 @@ import { and, eq, inArray } from 'drizzle-orm';
 import { recordAudit } from '../audit/record.js';
 import { getSqlState, SQL_STATE } from '../db/errors.js';
 import { items } from '../db/schema/index.js';
-import { createConflictError, createNotFoundError, createRuleError } from '../http/errors.js';
-import { PURCHASE_ORDER, SALES_ORDER } from './kinds.js';
+import { createConflictError, createRuleError } from '../http/errors.js';
+import { lockOrder } from './locking.js';
 import { getOrder } from './queries.js';
 
 /** Returns `{field, message}` if `line` cannot stand on an order, else null. */
-export function findLineFault(kind, line, item) {
+function findLineFault(kind, line, item) {
   if (!item) {
     return { field: 'itemId', message: 'That item is not in this warehouse.' };
   }
@@ -63,22 +63,6 @@ async function writeHeader(kind, statement, ref) {
   }
 }
 
-async function lockOpenOrder(db, actor, kind, orderId) {
-  const { table } = kind;
-  const [order] = await db
-    .select()
-    .from(table)
-    .where(and(eq(table.warehouseId, actor.warehouseId), eq(table.id, orderId)))
-    .for('update');
-  if (!order) {
-    throw createNotFoundError(kind.noun);
-  }
-  if (order.status !== 'open') {
-    throw createConflictError(`${order.ref} is no longer open, so it cannot be edited.`);
-  }
-  return order;
-}
-
 export async function createOrder(db, actor, kind, { lines, ...header }) {
   const insert = db.insert(kind.table).values({ ...header, warehouseId: actor.warehouseId });
   const order = await writeHeader(kind, insert, header.ref);
@@ -94,7 +78,10 @@ export async function createOrder(db, actor, kind, { lines, ...header }) {
 /** Changes the given fields of an open order. `lines`, if given, replaces all of its lines. */
 export async function updateOrder(db, actor, kind, orderId, { lines, ...header }) {
   const { table, lineTable } = kind;
-  const order = await lockOpenOrder(db, actor, kind, orderId);
+  const order = await lockOrder(db, kind, actor.warehouseId, orderId);
+  if (order.status !== 'open') {
+    throw createConflictError(`${order.ref} is no longer open, so it cannot be edited.`);
+  }
   const ref = header.ref ?? order.ref;
   const update = db
     .update(table)
@@ -111,12 +98,4 @@ export async function updateOrder(db, actor, kind, orderId, { lines, ...header }
     summary: `Edited ${kind.noun} ${ref}`,
   });
   return getOrder(db, actor, kind, orderId);
-}
-
-export function createPurchaseOrder(db, actor, input) {
-  return createOrder(db, actor, PURCHASE_ORDER, input);
-}
-
-export function createSalesOrder(db, actor, input) {
-  return createOrder(db, actor, SALES_ORDER, input);
 }

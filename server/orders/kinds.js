@@ -8,23 +8,27 @@ import {
 } from '../db/schema/index.js';
 
 export const PURCHASE_ORDER = {
+  type: 'purchase',
   noun: 'purchase order',
   path: '/purchase-orders',
   auditSubject: 'purchase_order',
   schema: purchaseOrderSchema,
   table: purchaseOrders,
   lineTable: purchaseOrderLines,
-  partyColumn: purchaseOrders.supplierName,
+  partyField: 'supplierName',
   qtyField: 'qtyExpected',
+  activeStatuses: ['open', 'receiving'],
 };
 
 export const SALES_ORDER = {
+  type: 'sales',
   noun: 'sales order',
   path: '/sales-orders',
   auditSubject: 'sales_order',
   schema: salesOrderSchema,
   table: salesOrders,
   lineTable: salesOrderLines,
-  partyColumn: salesOrders.customerName,
+  partyField: 'customerName',
   qtyField: 'qtyOrdered',
+  activeStatuses: ['open', 'picking', 'picked', 'packed'],
 };

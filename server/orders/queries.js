@@ -2,8 +2,8 @@ import { and, eq, getTableColumns, inArray } from 'drizzle-orm';
 import { attachChildren, listIds } from '../db/relatedRows.js';
 import { items } from '../db/schema/index.js';
 import { matchSearch } from '../db/search.js';
-import { createNotFoundError } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
+import { fetchPage, sortNewestFirst } from '../http/paging.js';
+import { getRecord } from '../http/records.js';
 import { findOrderShipment } from '../shipments/queries.js';
 import { attachItemTotals } from '../stock/totals.js';
 import { PURCHASE_ORDER, SALES_ORDER } from './kinds.js';
@@ -35,12 +35,8 @@ async function attachAvailability(db, lines) {
 
 /** Lists orders of one kind, newest first. */
 export async function listOrders(db, actor, kind, query) {
-  const { table, partyColumn } = kind;
-  const sortKeys = [
-    [table.createdAt, 'desc'],
-    [table.id, 'desc'],
-  ];
-  const { data, next } = await fetchPage(query, sortKeys, page =>
+  const { table, partyField } = kind;
+  const { data, next } = await fetchPage(query, sortNewestFirst(table), page =>
     db
       .select({ ...getTableColumns(table), cursor: page.cursor })
       .from(table)
@@ -48,7 +44,7 @@ export async function listOrders(db, actor, kind, query) {
         and(
           eq(table.warehouseId, actor.warehouseId),
           query.status && eq(table.status, query.status),
-          matchSearch(query.q, [table.ref, partyColumn]),
+          matchSearch(query.q, [table.ref, table[partyField]]),
           page.condition,
         ),
       ),
@@ -57,15 +53,8 @@ export async function listOrders(db, actor, kind, query) {
 }
 
 export async function getOrder(db, actor, kind, orderId) {
-  const { table } = kind;
-  const rows = await db
-    .select()
-    .from(table)
-    .where(and(eq(table.warehouseId, actor.warehouseId), eq(table.id, orderId)));
-  if (rows.length === 0) {
-    throw createNotFoundError(kind.noun);
-  }
-  const [order] = await attachLines(db, kind, rows);
+  const row = await getRecord(db, actor, { ...kind, id: orderId });
+  const [order] = await attachLines(db, kind, [row]);
   const lines = await attachAvailability(db, order.lines);
   if (kind === SALES_ORDER) {
     return { ...order, lines, shipment: await findOrderShipment(db, actor, orderId) };

@@ -1,27 +1,9 @@
-import { and, eq, exists, inArray, or } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { attachChildren, listIds, selectMemberName } from '../db/relatedRows.js';
 import { couriers, handovers, parcels, salesOrders, shipments } from '../db/schema/index.js';
-import { matchSearch } from '../db/search.js';
 import { createNotFoundError } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
-import { matchShipmentSearch } from './queries.js';
-
-const NEWEST_FIRST = [
-  [handovers.handedOverAt, 'desc'],
-  [handovers.id, 'desc'],
-];
-
-/** Matches a parcel label, an order's reference or customer, or the receiver's name. */
-async function matchHandoverSearch(db, warehouseId, text) {
-  const matchingShipments = db
-    .select({ id: shipments.id })
-    .from(shipments)
-    .innerJoin(salesOrders, eq(salesOrders.id, shipments.salesOrderId))
-    .where(
-      and(eq(shipments.handoverId, handovers.id), await matchShipmentSearch(db, warehouseId, text)),
-    );
-  return or(matchSearch(text, [handovers.receiverName]), exists(matchingShipments));
-}
+import { fetchPage, sortNewestFirst } from '../http/paging.js';
+import { matchHandoverSearch } from './search.js';
 
 async function attachParcels(db, handoverRows) {
   const parcelRows = await db
@@ -44,7 +26,8 @@ async function attachParcels(db, handoverRows) {
 
 export async function listHandovers(db, { warehouseId }, query) {
   const searchCondition = query.q ? await matchHandoverSearch(db, warehouseId, query.q) : undefined;
-  const { data, next } = await fetchPage(query, NEWEST_FIRST, page =>
+  const sortKeys = sortNewestFirst(handovers, handovers.handedOverAt);
+  const { data, next } = await fetchPage(query, sortKeys, page =>
     db
       .select({
         id: handovers.id,

@@ -1,29 +1,8 @@
-import { getScanKeys } from '@shelfhand/domain/barcodes/codeKeys.js';
-import { and, eq, inArray, or } from 'drizzle-orm';
-import { findCodeEntries } from '../codes/registry.js';
-import { attachChildren, listIds, matchJoinedSearch, selectMemberName } from '../db/relatedRows.js';
+import { and, eq, inArray } from 'drizzle-orm';
+import { attachChildren, listIds, selectMemberName } from '../db/relatedRows.js';
 import { couriers, handovers, parcels, salesOrders, shipments } from '../db/schema/index.js';
-import { fetchPage } from '../http/paging.js';
-
-const NEWEST_FIRST = [
-  [shipments.createdAt, 'desc'],
-  [shipments.id, 'desc'],
-];
-
-const ORDER_JOIN = {
-  table: salesOrders,
-  foreignKey: shipments.salesOrderId,
-  columns: [salesOrders.ref, salesOrders.customerName],
-};
-
-/** Matches a whole parcel label, or the order's reference or customer. The query joins the order. */
-export async function matchShipmentSearch(db, warehouseId, text) {
-  const entriesByKey = await findCodeEntries(db, warehouseId, getScanKeys(text));
-  return or(
-    inArray(shipments.id, listIds([...entriesByKey.values()])),
-    await matchJoinedSearch(db, warehouseId, text, ORDER_JOIN),
-  );
-}
+import { fetchPage, sortNewestFirst } from '../http/paging.js';
+import { matchShipmentSearch } from './search.js';
 
 async function attachParcels(db, shipmentRows) {
   const parcelRows = await db
@@ -36,7 +15,7 @@ async function attachParcels(db, shipmentRows) {
 
 export async function listShipments(db, { warehouseId }, query) {
   const searchCondition = query.q ? await matchShipmentSearch(db, warehouseId, query.q) : undefined;
-  const { data, next } = await fetchPage(query, NEWEST_FIRST, page =>
+  const { data, next } = await fetchPage(query, sortNewestFirst(shipments), page =>
     db
       .select({
         id: shipments.id,

@@ -1,6 +1,5 @@
-import { ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
-import { and, eq, exists, gt, inArray, isNull, or, sql } from 'drizzle-orm';
-import { listIds, selectMemberName } from '../db/relatedRows.js';
+import { and, eq, exists, gt, isNull, or, sql } from 'drizzle-orm';
+import { selectMemberName } from '../db/relatedRows.js';
 import {
   counts,
   freezes,
@@ -11,12 +10,13 @@ import {
   taskLines,
   tasks,
 } from '../db/schema/index.js';
+import { matchJoinedRow } from '../db/search.js';
 import { fetchPage } from '../http/paging.js';
+import { matchFilter } from '../http/records.js';
 import { matchTextOrScan } from '../master-data/codeLookup.js';
-import { matchFilter } from '../master-data/records.js';
+import { ITEM_LISTING, LOCATION_LISTING } from '../master-data/listing.js';
+import { matchOpenPickLines } from '../tasks/conditions.js';
 import { selectAvailableQuantity, selectIsFrozen } from './expressions.js';
-
-const MAX_SEARCH_IDS = 200;
 
 const ITEM_AND_LOCATION_FIELDS = {
   itemId: items.id,
@@ -27,28 +27,15 @@ const ITEM_AND_LOCATION_FIELDS = {
   locationCode: locations.code,
 };
 
-/**
- * No index serves an OR across joined tables, so a narrow search is turned into ids first. A broad
- * one stays a condition on the joined table, since it fills a page within a few rows.
- */
 async function matchItemOrLocation(db, actor, { itemId, locationId }, text) {
-  async function matchOwner(idColumn, table, textColumns) {
-    const condition = await matchTextOrScan(db, actor, text, { textColumns, idColumn: table.id });
-    const owners = await db
-      .select({ id: table.id })
-      .from(table)
-      .where(and(eq(table.warehouseId, actor.warehouseId), condition))
-      .limit(MAX_SEARCH_IDS);
-    return owners.length < MAX_SEARCH_IDS ? inArray(idColumn, listIds(owners)) : condition;
+  async function matchOwner(foreignKey, listing) {
+    const condition = await matchTextOrScan(db, actor, text, listing);
+    return matchJoinedRow(db, actor.warehouseId, { table: listing.table, foreignKey, condition });
   }
 
-  if (!text) {
-    return undefined;
-  }
-  return or(
-    await matchOwner(itemId, items, [items.sku, items.name]),
-    await matchOwner(locationId, locations, [locations.code]),
-  );
+  return text
+    ? or(await matchOwner(itemId, ITEM_LISTING), await matchOwner(locationId, LOCATION_LISTING))
+    : undefined;
 }
 
 /** The whole warehouse is paged by id, the only order that one index can serve. */
@@ -133,12 +120,7 @@ export function listReservations(db, actor, query) {
       partyName: tasks.partyName,
       assigneeName: selectMemberName(actor.warehouseId, tasks.assigneeId),
     },
-    condition: and(
-      eq(tasks.warehouseId, actor.warehouseId),
-      inArray(tasks.status, ACTIVE_TASK_STATUSES),
-      eq(tasks.type, 'pick'),
-      eq(taskLines.status, 'open'),
-    ),
+    condition: matchOpenPickLines(actor.warehouseId),
     sortKeys: [tasks.priority, tasks.createdAt, tasks.id, taskLines.id].map(key => [key, 'asc']),
   });
 }

@@ -1,10 +1,10 @@
 // Chooses where goods go: the staging location, and a shelf for each item of a put-away.
-import { ACTIVE_TASK_STATUSES } from '@shelfhand/domain/vocabulary.js';
-import { and, count, eq, gt, inArray, ne, not, notExists, sql } from 'drizzle-orm';
+import { and, count, eq, gt, ne, not, notExists, sql } from 'drizzle-orm';
 import { lockName } from '../db/locks.js';
 import { locations, stock, taskLines, tasks } from '../db/schema/index.js';
 import { matchAny } from '../db/statements.js';
 import { createRuleError } from '../http/errors.js';
+import { matchActiveTasks } from '../tasks/conditions.js';
 import { selectIsFrozen } from './expressions.js';
 
 // Null in the array stands for every item.
@@ -47,8 +47,13 @@ async function findHoldingLocations(db, warehouseId, itemIds) {
   return new Map(rows.map(({ itemId, locationId }) => [itemId, locationId]));
 }
 
-/** Returns a Map from location id to the items that unfinished put-aways send there. */
+/** Returns a Map from location id to the new items that unfinished put-aways send there. */
 async function findSuggestedItems(db, warehouseId) {
+  const isStockedThere = and(
+    eq(stock.itemId, taskLines.itemId),
+    eq(stock.locationId, taskLines.toLocationId),
+    gt(stock.qtyOnHand, 0),
+  );
   const rows = await db
     .select({
       locationId: taskLines.toLocationId,
@@ -58,9 +63,9 @@ async function findSuggestedItems(db, warehouseId) {
     .innerJoin(taskLines, and(eq(taskLines.taskId, tasks.id), ne(taskLines.status, 'short')))
     .where(
       and(
-        eq(tasks.warehouseId, warehouseId),
-        inArray(tasks.status, ACTIVE_TASK_STATUSES),
+        matchActiveTasks(warehouseId),
         eq(tasks.type, 'putaway'),
+        notExists(db.select().from(stock).where(isStockedThere)),
       ),
     )
     .groupBy(taskLines.toLocationId);

@@ -1,7 +1,7 @@
 // Stock summed by item and by location, for the lists of items and locations.
-import { and, count, eq, exists, gt, inArray, not, sql, sum } from 'drizzle-orm';
+import { and, count, eq, gt, inArray, not, sql, sum } from 'drizzle-orm';
 import { listIds } from '../db/relatedRows.js';
-import { freezes, items, locations, stock } from '../db/schema/index.js';
+import { items, locations, stock } from '../db/schema/index.js';
 import { selectAvailableQuantity, selectIsFrozen } from './expressions.js';
 
 export const STOCK_FILTERS = ['in_stock', 'empty', 'frozen'];
@@ -14,36 +14,28 @@ const EMPTY_ITEM_TOTALS = {
   frozen: false,
 };
 
-function matchStock(db, condition) {
-  return exists(
-    db
-      .select()
-      .from(stock)
-      .where(and(condition, gt(stock.qtyOnHand, 0))),
-  );
-}
+const IS_FROZEN_LOCATION = sql`exists (
+  select from freezes where freezes.location_id = locations.id and freezes.active
+)`;
 
-function matchFrozenLocation(db) {
-  return exists(
-    db
-      .select()
-      .from(freezes)
-      .where(and(eq(freezes.locationId, locations.id), freezes.active)),
-  );
+/** With `isPerRow`, the OFFSET keeps PostgreSQL from turning the test into a join of all stock. */
+function matchStock(condition, { isPerRow }) {
+  const isStocked = and(condition, gt(stock.qtyOnHand, 0));
+  return sql`exists (select from ${stock} where ${isStocked} ${sql`offset 0`.if(isPerRow)})`;
 }
 
 /** The condition on `items` for one of STOCK_FILTERS; undefined if `filter` is. */
-export function matchItemStock(db, filter) {
+export function matchItemStock(filter, options) {
   const isOfItem = eq(stock.itemId, items.id);
-  const hasStock = matchStock(db, isOfItem);
-  const frozen = matchStock(db, and(isOfItem, selectIsFrozen()));
+  const hasStock = matchStock(isOfItem, options);
+  const frozen = matchStock(and(isOfItem, selectIsFrozen()), options);
   return { in_stock: hasStock, empty: not(hasStock), frozen }[filter];
 }
 
 /** The condition on `locations` for one of STOCK_FILTERS; undefined if `filter` is. */
-export function matchLocationStock(db, filter) {
-  const hasStock = matchStock(db, eq(stock.locationId, locations.id));
-  return { in_stock: hasStock, empty: not(hasStock), frozen: matchFrozenLocation(db) }[filter];
+export function matchLocationStock(filter, options) {
+  const hasStock = matchStock(eq(stock.locationId, locations.id), options);
+  return { in_stock: hasStock, empty: not(hasStock), frozen: IS_FROZEN_LOCATION }[filter];
 }
 
 function mergeTotals(rows, totals, emptyTotals) {
@@ -73,7 +65,7 @@ export async function attachItemTotals(db, itemRows) {
 
 export async function attachLocationTotals(db, locationRows) {
   const totals = await db
-    .select({ id: locations.id, itemCount: count(stock.id), frozen: matchFrozenLocation(db) })
+    .select({ id: locations.id, itemCount: count(stock.id), frozen: IS_FROZEN_LOCATION })
     .from(locations)
     .leftJoin(stock, and(eq(stock.locationId, locations.id), gt(stock.qtyOnHand, 0)))
     .where(inArray(locations.id, listIds(locationRows)))

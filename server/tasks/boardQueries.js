@@ -1,5 +1,5 @@
-import { ACTIVE_TASK_STATUSES, TASK_TYPES } from '@shelfhand/domain/vocabulary.js';
-import { and, count, countDistinct, desc, eq, exists, gte, inArray, or, sql } from 'drizzle-orm';
+import { TASK_TYPES } from '@shelfhand/domain/vocabulary.js';
+import { and, count, countDistinct, desc, eq, exists, gte, or, sql } from 'drizzle-orm';
 import {
   couriers,
   items,
@@ -13,6 +13,7 @@ import {
   warehouses,
 } from '../db/schema/index.js';
 import { findAttentionByTaskId } from './attention.js';
+import { matchActiveTasks } from './conditions.js';
 
 // Bounds the cost of the right-first-time share, which every open board asks for on each change.
 const SCAN_SAMPLE_SIZE = 5000;
@@ -23,10 +24,6 @@ function countWhere(condition) {
 
 function selectStartOfToday(timezone) {
   return sql`date_trunc('day', now(), ${timezone})`;
-}
-
-function matchActiveTasks(warehouseId) {
-  return and(eq(tasks.warehouseId, warehouseId), inArray(tasks.status, ACTIVE_TASK_STATUSES));
 }
 
 async function countActiveTasks(db, warehouseId) {
@@ -127,7 +124,6 @@ export async function listWorkloads(db, { warehouseId }) {
     .select({
       id: memberships.userId,
       displayName: memberships.displayName,
-
       taskCount: count(tasks.id),
       inProgressCount: countWhere(eq(tasks.status, 'in_progress')),
       openLineCount: sql`sum(${openLineCount})`.mapWith(Number),

@@ -12,21 +12,15 @@ import {
   startTask,
   submitCount,
 } from '../support/scenarios.js';
-import { startTestServer } from '../support/server.js';
 import { completeHandover } from '../support/shipping.js';
 import { createTestWarehouse } from '../support/warehouse.js';
+import { setUpWarehouse } from './support.js';
 
-let server;
-let warehouse;
+const warehouse = setUpWarehouse({ timezone: 'Asia/Tokyo' });
 let item;
 let location;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 beforeEach(async () => {
-  warehouse = await createTestWarehouse(server, { timezone: 'Asia/Tokyo' });
   item = await createItem(warehouse, { sku: '-MUG', name: '=Café, "large"' });
   location = await createLocation(warehouse, { code: 'A-01' });
   await importFile(warehouse.supervisor, 'stock', ['sku,location,qty', '-MUG,A-01,9']);
@@ -45,7 +39,9 @@ function insertMovements(rows) {
     userId: warehouse.operator.id,
     reason: 'count',
   };
-  return server.db.insert(movements).values(rows.map(row => ({ ...fields, qty: 1, ...row })));
+  return warehouse.server.db
+    .insert(movements)
+    .values(rows.map(row => ({ ...fields, qty: 1, ...row })));
 }
 
 test('stock has each figure by item and location', async () => {
@@ -137,7 +133,7 @@ test('handovers have one row for each parcel', async () => {
 });
 
 test('no export has rows of another warehouse', async () => {
-  const otherWarehouse = await createTestWarehouse(server);
+  const otherWarehouse = await createTestWarehouse(warehouse.server);
   for (const kind of Object.keys(EXPORT_KINDS)) {
     expect(await exportRows(kind, otherWarehouse)).toEqual([]);
   }

@@ -39,7 +39,7 @@ export async function decodeBarcodes(image) {
 }
 
 /** Encodes the part of `image` around `centre` as a JPEG camera frame, white outside the page. */
-export function createCameraFrame(image, centre, { width = 1280, height = 720 } = {}) {
+function createCameraFrame(image, centre, { width = 1280, height = 720 } = {}) {
   const data = Buffer.alloc(width * height * BYTES_PER_PIXEL, 255);
   const left = Math.round(centre.x - width / 2);
   const top = Math.round(centre.y - height / 2);

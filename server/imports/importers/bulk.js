@@ -1,6 +1,7 @@
 // Each statement takes its rows as one parameter. Drizzle's builder would bind every cell
 // separately, which costs more than PostgreSQL's own work.
 import { and, eq, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import { matchAny } from '../../db/statements.js';
 
 /** Maps each of `ids` that is a row of `table` in the warehouse to that row. */
@@ -12,14 +13,10 @@ export async function loadRowsById(db, table, warehouseId, ids) {
   return new Map(rows.map(row => [row.id, row]));
 }
 
-function toColumnName(field) {
-  return field.replace(/[A-Z]/g, letter => `_${letter.toLowerCase()}`);
-}
-
 /** Inserts `rows`, or updates those whose id exists. Only `fields` are written. */
 export async function upsertRows(db, table, fields, rows) {
   const joinFields = toSql => sql.join(fields.map(toSql), sql`, `);
-  const getColumn = field => sql.identifier(toColumnName(field));
+  const getColumn = field => sql.identifier(toSnakeCase(field));
   const getDefinition = field =>
     sql`${sql.identifier(field)} ${sql.raw(table[field].getSQLType())}`;
   await db.execute(sql`

@@ -11,24 +11,30 @@ function mergePack(barcodes, pack) {
   return index === -1 ? [...barcodes, pack] : barcodes.with(index, pack);
 }
 
-function checkPack(faults, record, item) {
-  if (record.values.packQty === undefined) {
-    faults.add(record, 'packBarcode', 'A pack barcode needs a pack size beside it.');
-    return;
+/** Returns `[column, message]` for each fault of `item`, whose row gives a pack barcode. */
+function listPackFaults(item, packQty) {
+  if (packQty === undefined) {
+    return [['packBarcode', 'A pack barcode needs a pack size beside it.']];
   }
   const issues = itemSchema.shape.barcodes.safeParse(item.barcodes).error?.issues;
   const messages = issues?.map(issue => [issue.path.join('.'), issue.message]);
-  for (const [path, message] of messages ?? Object.entries(findItemFaults(item))) {
-    faults.add(record, path.endsWith('packQty') ? 'packQty' : 'packBarcode', message);
-  }
+  return (messages ?? Object.entries(findItemFaults(item))).map(([path, message]) => [
+    path.endsWith('packQty') ? 'packQty' : 'packBarcode',
+    message,
+  ]);
 }
 
 function completeItem({ faults }, { packBarcode, packQty, ...fields }, record) {
   const item = { unit: DEFAULT_UNIT, barcodes: [], ...fields };
   if (packBarcode) {
     item.barcodes = mergePack(item.barcodes, { code: packBarcode, packQty });
-    checkPack(faults, record, item);
-  } else if (item.barcodes.length > 0 && Object.keys(findItemFaults(item)).length > 0) {
+  }
+  const itemFaults = findItemFaults(item);
+  if (itemFaults.barcode) {
+    faults.add(record, 'barcode', itemFaults.barcode);
+  } else if (packBarcode) {
+    listPackFaults(item, packQty).forEach(fault => faults.add(record, ...fault));
+  } else if (Object.keys(itemFaults).length > 0) {
     faults.add(record, 'sku', `This barcode or unit conflicts with a pack barcode of ${item.sku}.`);
   }
   return item;

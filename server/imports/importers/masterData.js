@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { getCodeKey } from '@shelfhand/domain/barcodes/codeKeys.js';
-import { describeCodeOwner } from '@shelfhand/domain/codeEntries.js';
+import { findCodeClash } from '@shelfhand/domain/codeEntries.js';
 import { and, gt } from 'drizzle-orm';
 import { findCodeEntries, saveCodes } from '../../codes/registry.js';
 import { lockWarehouse } from '../../db/locks.js';
@@ -21,7 +21,7 @@ function listCodeKeys({ values }, { codeFields }) {
 function checkCodes({ faults, definition, rowNumbersByKey }, record, ownerId, entries) {
   for (const [field, key] of listCodeKeys(record, definition)) {
     const code = record.values[field];
-    const entry = entries.get(key);
+    const clash = findCodeClash(code, entries.get(key), ownerId);
     const earlierRowNumber = rowNumbersByKey.get(key);
     if (earlierRowNumber === undefined) {
       rowNumbersByKey.set(key, record.rowNumber);
@@ -31,8 +31,8 @@ function checkCodes({ faults, definition, rowNumbersByKey }, record, ownerId, en
     }
     if (earlierRowNumber < record.rowNumber) {
       faults.add(record, field, `${code} is also on row ${earlierRowNumber}.`);
-    } else if (entry && entry.id !== ownerId) {
-      faults.add(record, field, `${code} already belongs to ${describeCodeOwner(entry)}.`);
+    } else if (clash) {
+      faults.add(record, field, clash);
     }
   }
 }

@@ -6,7 +6,7 @@ import { findQuantityFault, formatItemQuantity } from '@shelfhand/domain/quantit
 import { itemSchema } from '@shelfhand/domain/schemas/masterData.js';
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
-import { splitIntoBatches } from '../batches.js';
+import { splitIntoBatches } from '../../db/batches.js';
 import { upsertRows } from './bulk.js';
 import { filterValidRecords, resolveReferences } from './validation.js';
 
@@ -77,7 +77,7 @@ async function loadStoredOrders({ db, actor, kind }, refs) {
   const rows = await db
     .select({
       ref: sql`input.ref`,
-      partyName: kind.partyColumn,
+      partyName: table[kind.partyField],
       item: { id: lineTable.itemId },
       qty: lineTable[kind.qtyField],
     })
@@ -144,13 +144,12 @@ function describeChange({ ref, partyName, lines }) {
   return { title: `${ref} · ${partyName}`, details };
 }
 
-/** `orderKind` is from orders/kinds.js, and `partyField` is its supplier or customer field. */
-export function createOrderImporter(importContext, orderKind, partyField) {
+/** `orderKind` is from orders/kinds.js. */
+export function createOrderImporter(importContext, orderKind) {
   const kind = {
     ...orderKind,
-    partyField,
     headerSchema: orderKind.schema.omit({ lines: true }),
-    rowSchema: createRowSchema({ ...orderKind, partyField }),
+    rowSchema: createRowSchema(orderKind),
   };
   const context = { ...importContext, kind, ordersByRef: new Map() };
   return {

@@ -55,7 +55,11 @@ test.each([
   ['_', ['a_b']],
   ['\\', ['c\\d']],
   ['OFF', ['50% off']],
-])('a search for %s matches literally and ignores case', async (text, expectedNames) => {
+  ['Of', ['50% off']],
+  ['b', ['a_b']],
+  ['ff', []],
+  ['0', ['50% off']],
+])('a search for %s finds %j', async (text, expectedNames) => {
   const rows = await db
     .select({ name: sql`name` })
     .from(sql`(values ('50% off'), ('a_b'), (${'c\\d'})) as sample(name)`)

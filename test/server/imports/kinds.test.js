@@ -1,18 +1,11 @@
 import { importCatalogue, importFile, requestImport } from '../../support/imports.js';
 import { openCount, pickOrder } from '../../support/scenarios.js';
-import { startTestServer } from '../../support/server.js';
-import { createTestWarehouse } from '../../support/warehouse.js';
+import { setUpWarehouse } from '../support.js';
 
-let server;
-let warehouse;
+const warehouse = setUpWarehouse();
 let supervisor;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 beforeEach(async () => {
-  warehouse = await createTestWarehouse(server);
   ({ supervisor } = warehouse);
   await importCatalogue(supervisor);
 });
@@ -68,7 +61,12 @@ describe('importing items', () => {
     [
       'a tote code as a SKU',
       ['TOTE-1,Cup'],
-      'A2: Codes that start with TOTE- are kept for reusable totes.',
+      'A2: TOTE- followed by a number is kept for reusable totes.',
+    ],
+    [
+      'a tote code as a barcode',
+      ['CUP,Cup,TOTE-A'],
+      'C2: Codes that start with TOTE- are kept for reusable totes.',
     ],
     [
       'a pack barcode without a size',
@@ -80,6 +78,11 @@ describe('importing items', () => {
     expect(await listFaults('items', ['sku,name,barcode,packBarcode,packQty', ...rows])).toEqual([
       expected,
     ]);
+  });
+
+  test('accepts a SKU such as TOTE-BAG', async () => {
+    await importFile(supervisor, 'items', ['sku,name,barcode', 'TOTE-BAG,Tote bag,TOTE-BAG']);
+    expect(await listRows('/items?q=tote')).toMatchObject([{ sku: 'TOTE-BAG' }]);
   });
 
   test('refuses to deactivate an item that has stock', async () => {

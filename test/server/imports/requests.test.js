@@ -10,27 +10,21 @@ import {
   importFile,
   requestImport,
 } from '../../support/imports.js';
-import { startTestServer } from '../../support/server.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { createTestWarehouse } from '../../support/warehouse.js';
+import { setUpWarehouse } from '../support.js';
 
 const ITEM_FILE = ['sku,name', 'CUP,Cup'];
 const STOCK_FILE = ['sku,location,qty', 'MUG,A-01,5'];
 
-let server;
-let warehouse;
+const warehouse = setUpWarehouse();
 let supervisor;
 
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
 beforeEach(async () => {
-  warehouse = await createTestWarehouse(server);
   ({ supervisor } = warehouse);
 });
 
-const countRows = table => server.db.$count(table, eq(table.warehouseId, warehouse.id));
+const countRows = table => warehouse.server.db.$count(table, eq(table.warehouseId, warehouse.id));
 
 /** Starts a stock import, and calls `work(tx, progress)` while the import waits to commit. */
 async function interruptStockImport(work) {
@@ -38,7 +32,7 @@ async function interruptStockImport(work) {
   const getProgress = () => supervisor.get(`/imports/${uuid}/progress`);
   let response;
   await importCatalogue(supervisor);
-  await runTransaction(server.db, async tx => {
+  await runTransaction(warehouse.server.db, async tx => {
     await lockWarehouse(tx, warehouse.id, 'exclusive');
     response = requestImport(supervisor, 'stock', STOCK_FILE, { uuid });
     await waitUntil(async () => (await getProgress()).stage === 'saving');
@@ -158,7 +152,7 @@ test('a stock import rolls back if its location is deactivated before it commits
 
 test('an import is recorded in the audit trail', async () => {
   await importFile(supervisor, 'items', ITEM_FILE);
-  const events = await server.db
+  const events = await warehouse.server.db
     .select()
     .from(auditEvents)
     .where(eq(auditEvents.warehouseId, warehouse.id));
@@ -180,7 +174,7 @@ test('an operator cannot import', async () => {
 });
 
 test("another warehouse's item is unknown, by SKU and by id", async () => {
-  const other = await createTestWarehouse(server);
+  const other = await createTestWarehouse(warehouse.server);
   const item = await other.supervisor.post('/items', { sku: 'CUP', name: 'Cup' });
   const file = ['ref,customer,sku,qty', 'N-1,Kiln,CUP,1', `N-1,Kiln,${item.id},1`];
   const { body } = await requestImport(supervisor, 'sales-orders', file);

@@ -1,9 +1,8 @@
 import { createItem, createLocation, stockShelf } from '../../support/scenarios.js';
 import { createTestWarehouse } from '../../support/warehouse.js';
-import { attemptWrite, setUpWarehouses } from './setup.js';
+import { attemptWrite, setUpWarehouse } from '../support.js';
 
-let warehouse;
-setUpWarehouses(created => (warehouse = created));
+const warehouse = setUpWarehouse();
 
 test.each(['/items', '/locations', '/users', '/stock', '/stock/reservations', '/movements'])(
   'an operator cannot read %s',
@@ -34,4 +33,14 @@ test.each(['/stock', '/movements'])("%s holds nothing of another warehouse's ite
   await stockShelf(warehouse, item, await createLocation(warehouse), 1);
   const { supervisor } = await createTestWarehouse(warehouse.server);
   expect((await supervisor.get(`${path}?itemId=${item.id}`)).data).toEqual([]);
+});
+
+test.each([
+  ['/items', { sku: 'OLD', name: 'Old mug' }],
+  ['/locations', { code: 'OLD', zone: 'storage' }],
+  ['/couriers', { name: 'Old Post' }],
+  ['/users', { email: 'former@example.com', displayName: 'Former', role: 'operator' }],
+])('POST %s can add a record as inactive', async (path, fields) => {
+  const record = await warehouse.supervisor.post(path, { ...fields, active: false });
+  expect(record.active).toBe(false);
 });

@@ -1,7 +1,6 @@
-import { attemptWrite, listField, setUpWarehouses } from './setup.js';
+import { attemptWrite, listField, setUpWarehouse } from '../support.js';
 
-let warehouse;
-setUpWarehouses(created => (warehouse = created));
+const warehouse = setUpWarehouse();
 
 const createCourier = name => warehouse.supervisor.post('/couriers', { name });
 

@@ -6,7 +6,7 @@ import {
   stockShelf,
 } from '../../support/scenarios.js';
 import { createTestWarehouse } from '../../support/warehouse.js';
-import { attemptWrite, listField, setUpWarehouses } from './setup.js';
+import { attemptWrite, listField, setUpWarehouse } from '../support.js';
 
 const MUG = {
   sku: 'MUG-BL',
@@ -16,8 +16,7 @@ const MUG = {
   barcodes: [{ code: '19521234500121', packQty: 12 }],
 };
 
-let warehouse;
-setUpWarehouses(created => (warehouse = created));
+const warehouse = setUpWarehouse();
 
 const attemptCreate = fields =>
   attemptWrite(warehouse.supervisor, 'POST', '/items', { sku: 'NEW', name: 'New', ...fields });
@@ -44,6 +43,7 @@ describe('adding an item', () => {
     ['an empty name', { name: ' ' }, 'name'],
     ['a control character in a code', { barcode: 'A\u0007B' }, 'barcode'],
     ['the code of a reusable tote', { sku: 'tote-1' }, 'sku'],
+    ['a barcode that starts like a tote', { barcode: 'TOTE-A' }, 'barcode'],
     ['a pack size of 0', { barcodes: [{ code: 'CASE', packQty: 0 }] }, 'barcodes.0.packQty'],
     [
       'a fractional pack of a counted unit',
@@ -70,6 +70,11 @@ describe('adding an item', () => {
       status: 409,
       fields: { [expectedField]: expect.stringContaining('belongs to item Blue mug (MUG-BL)') },
     });
+  });
+
+  test('accepts a SKU such as TOTE-BAG, which then scans as the item', async () => {
+    await warehouse.supervisor.post('/items', { sku: 'TOTE-BAG', name: 'Tote bag' });
+    expect((await warehouse.operator.get('/lookup?code=TOTE-BAG')).kind).toBe('item');
   });
 
   test("refuses a location's code", async () => {

@@ -5,12 +5,11 @@ import {
   receiveGoods,
   stockShelf,
 } from '../../support/scenarios.js';
-import { attemptWrite, listField, setUpWarehouses } from './setup.js';
+import { attemptWrite, listField, setUpWarehouse } from '../support.js';
 
 const RACK = { firstCode: 'A-01-1', lastCode: 'A-02-2', zone: 'storage' };
 
-let warehouse;
-setUpWarehouses(created => (warehouse = created));
+const warehouse = setUpWarehouse();
 
 const attemptUpdate = (location, fields) =>
   attemptWrite(warehouse.supervisor, 'PATCH', `/locations/${location.id}`, fields);
@@ -24,6 +23,32 @@ test('a new location defaults to its code as barcode, after the last of its zone
     barcode: 'B-01',
     pickSeq: 45,
   });
+});
+
+describe('in a list longer than its sample', () => {
+  beforeEach(() =>
+    warehouse.supervisor.post('/locations/rack', {
+      firstCode: 'R-001',
+      lastCode: 'R-699',
+      zone: 'storage',
+    }),
+  );
+
+  test.each([
+    ['early', { q: 'R-1' }, 'R-100'],
+    ['early and empty', { q: 'R-1', stock: 'empty' }, 'R-100'],
+    ['late', { q: 'R-6' }, 'R-600'],
+  ])('%s matches are all listed, in order', async (_position, query, expectedFirstCode) => {
+    const codes = await listCodes({ ...query, limit: 30 });
+    expect([codes[0], new Set(codes).size]).toEqual([expectedFirstCode, 100]);
+    expect(codes).toEqual(codes.toSorted());
+  });
+});
+
+test('the list is filtered by zone', async () => {
+  await createLocation(warehouse, { code: 'A-01' });
+  await createLocation(warehouse, { code: 'DOCK', zone: 'staging' });
+  expect(await listCodes({ zone: 'staging' })).toEqual(['DOCK']);
 });
 
 test('a pick sequence of 0 is kept', async () => {

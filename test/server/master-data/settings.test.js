@@ -1,8 +1,7 @@
 import { createItem, createLocation, receiveGoods } from '../../support/scenarios.js';
-import { attemptWrite, listField, setUpWarehouses } from './setup.js';
+import { attemptWrite, listField, setUpWarehouse } from '../support.js';
 
-let warehouse;
-setUpWarehouses(created => (warehouse = created));
+const warehouse = setUpWarehouse();
 
 test("a new name and time zone reach every member's session", async () => {
   const settings = { name: 'Pune DC', timezone: 'Asia/Kolkata' };

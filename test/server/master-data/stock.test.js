@@ -8,13 +8,12 @@ import {
   startTask,
   stockShelf,
 } from '../../support/scenarios.js';
-import { listField, setUpWarehouses } from './setup.js';
+import { listField, setUpWarehouse } from '../support.js';
 
-let warehouse;
 let supervisor;
 let beans;
 let shelf;
-setUpWarehouses(created => (warehouse = created));
+const warehouse = setUpWarehouse();
 
 beforeEach(async () => {
   supervisor = warehouse.supervisor;

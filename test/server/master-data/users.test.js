@@ -6,10 +6,9 @@ import {
   startTask,
 } from '../../support/scenarios.js';
 import { createTestWarehouse } from '../../support/warehouse.js';
-import { attemptWrite, listField, setUpWarehouses } from './setup.js';
+import { attemptWrite, listField, setUpWarehouse } from '../support.js';
 
-let warehouse;
-setUpWarehouses(created => (warehouse = created));
+const warehouse = setUpWarehouse();
 
 const attemptUpdate = (user, fields) =>
   attemptWrite(warehouse.supervisor, 'PATCH', `/users/${user.id}`, fields);

@@ -15,15 +15,14 @@ import {
   startTask,
   stockShelf,
 } from '../../support/scenarios.js';
-import { setUpWarehouses } from './setup.js';
+import { setUpWarehouse } from '../support.js';
 
 const manual = readFileSync(new URL('../../../docs/integration.md', import.meta.url), 'utf8');
 const [grantScript, exampleScript] = [...manual.matchAll(/```sql\n(.*?)```/gs)].map(
   match => match[1],
 );
 
-let warehouse;
-setUpWarehouses(created => (warehouse = created));
+const warehouse = setUpWarehouse();
 
 /** Runs `statement` as a role granted as the manual says. The rollback removes the role again. */
 function queryAsBusinessSystem(statement, values) {

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createRandom } from '../../sync/simulation/random.js';
 import { createItem, createLocation, stockShelf } from '../../support/scenarios.js';
 import { listStockViolations } from '../../support/stockEquations.js';
-import { setUpWarehouse } from '../rules/support.js';
+import { setUpCheckedWarehouse } from '../rules/support.js';
 import { chooseOperatorAction } from './operatorSteps.js';
 import { SUPERVISOR_REQUEST_BUILDERS } from './supervisorSteps.js';
 
@@ -11,7 +11,7 @@ const ROUND_COUNT = 200;
 const TEST_TIMEOUT_MS = 180_000;
 const MAX_ACTIONS_PER_ROUND = 6;
 
-const warehouse = setUpWarehouse();
+const warehouse = setUpCheckedWarehouse();
 
 async function createContext(seed) {
   const items = [warehouse.mug, warehouse.towel, await createItem(warehouse, { unit: 'kg' })];

@@ -8,9 +8,9 @@ import {
   startTask,
   stockShelf,
 } from '../../support/scenarios.js';
-import { createOfflinePhone, setUpWarehouse } from './support.js';
+import { createOfflinePhone, setUpCheckedWarehouse } from './support.js';
 
-const warehouse = setUpWarehouse();
+const warehouse = setUpCheckedWarehouse();
 let task;
 
 beforeEach(async () => {
@@ -96,6 +96,15 @@ describe('a batch goes on past', () => {
     const malformedScan = createMugScan({ qty: 'many', deviceResult: 'ok' });
     expect(await syncScans([malformedScan, createMugScan()])).toEqual([409, 200]);
     expect(await listOpenDiscrepancies(warehouse)).toMatchObject([{ type: 'conflict' }]);
+  });
+
+  test.each([
+    ['a code that PostgreSQL cannot store', { code: 'A\ud800' }],
+    ['a quantity that no column holds', { qty: 9_999_999, packQty: 9_999_999 }],
+  ])('a conflict with %s', async (_cause, fields) => {
+    const towelScan = createMugScan({ code: warehouse.towel.barcode });
+    const refusedScan = createMugScan({ ...fields, deviceResult: 'ok' });
+    expect(await syncScans([refusedScan, towelScan])).toEqual([409, 200]);
   });
 
   test('an action on an unknown task', async () => {

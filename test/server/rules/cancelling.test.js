@@ -1,6 +1,8 @@
 import {
   findActiveTask,
   getStock,
+  listOpenDiscrepancies,
+  openCount,
   packOrder,
   pickOrder,
   postScan,
@@ -10,9 +12,10 @@ import {
   startTask,
   stockShelf,
 } from '../../support/scenarios.js';
-import { setUpWarehouse } from './support.js';
+import { completeHandover } from '../../support/shipping.js';
+import { setUpCheckedWarehouse } from './support.js';
 
-const warehouse = setUpWarehouse();
+const warehouse = setUpCheckedWarehouse();
 
 beforeEach(() => stockShelf(warehouse, warehouse.mug, warehouse.shelfA, 10));
 
@@ -52,6 +55,25 @@ test('a cancelled receive leaves its order open', async () => {
     await releaseReceive(warehouse, [[warehouse.mug, 1]]),
   );
   expect((await warehouse.supervisor.get(`/purchase-orders/${sourceId}`)).status).toBe('open');
+});
+
+test('a cancelled receive books nothing, and its order can be released in full again', async () => {
+  const { operator, supervisor, mug, dock } = warehouse;
+  const task = await startTask(operator, await releaseReceive(warehouse, [[mug, 5]]));
+  await postScan(operator, task, mug.barcode, { qty: 3 });
+  await takeBackAndCancel(task);
+  expect((await getStock(warehouse, mug, dock)).qtyOnHand).toBe(0);
+  expect(await supervisor.post(`/purchase-orders/${task.sourceId}/release`)).toMatchObject({
+    lines: [{ qtyTarget: 5, qtyDone: 0 }],
+  });
+});
+
+test('a cancelled count task cancels its count and thaws the scope', async () => {
+  const { supervisor, mug, shelfA } = warehouse;
+  const count = await openCount(warehouse, { items: [mug] });
+  await takeBackAndCancel({ id: count.taskId });
+  expect((await supervisor.get(`/counts/${count.id}`)).status).toBe('cancelled');
+  expect((await getStock(warehouse, mug, shelfA)).frozen).toBe(false);
 });
 
 describe('a cancelled put-away', () => {
@@ -96,6 +118,15 @@ describe('a cancelled pick', () => {
     ]);
   });
 
+  test('offers no pick of what was short, which would ship as the whole order', async () => {
+    const task = await pickTwoOfFive();
+    const shortLine = { lineId: task.lines[0].id, reason: 'Shelf empty' };
+    await warehouse.operator.post(`/tasks/${task.id}/short`, shortLine);
+    await takeBackAndCancel(task);
+    const [{ id }] = await listOpenDiscrepancies(warehouse);
+    expect((await warehouse.supervisor.get(`/discrepancies/${id}`)).remedies).toEqual(['count']);
+  });
+
   test('leaves the order as before the release', async () => {
     const { sourceId } = await takeBackAndCancel(await pickTwoOfFive());
     expect(await warehouse.supervisor.get(`/sales-orders/${sourceId}`)).toMatchObject({
@@ -117,6 +148,28 @@ test.each([
     type,
     status: 'open',
   });
+});
+
+test('the task that replaces a cancelled one keeps its priority and due time', async () => {
+  const schedule = { priority: 1, dueAt: '2027-03-01T12:00:00.000Z' };
+  const pack = await pickOrder(warehouse, [[warehouse.mug, 1]], schedule);
+  const { type, sourceId } = await takeBackAndCancel(pack);
+  expect(await warehouse.supervisor.post('/tasks', { type, sourceId })).toMatchObject(schedule);
+});
+
+test('cancelling a sales order cancels its started pick and returns the goods', async () => {
+  const { supervisor, mug, dock } = warehouse;
+  const task = await pickTwoOfFive();
+  await supervisor.post(`/sales-orders/${task.sourceId}/cancel`);
+  expect((await supervisor.get(`/tasks/${task.id}`)).status).toBe('cancelled');
+  expect((await getStock(warehouse, mug, dock)).qtyOnHand).toBe(2);
+});
+
+test('a shipped order cannot be cancelled', async () => {
+  const task = await packOrder(warehouse, [[warehouse.mug, 1]]);
+  await completeHandover(warehouse, task, 'Dana');
+  const cancellation = warehouse.supervisor.post(`/sales-orders/${task.sourceId}/cancel`);
+  await expect(cancellation).rejects.toThrow('has shipped');
 });
 
 describe('a cancelled sales order that was packed', () => {

@@ -1,4 +1,6 @@
 import {
+  createItem,
+  findActiveTask,
   getStock,
   listOpenDiscrepancies,
   openCount,
@@ -10,9 +12,9 @@ import {
   stockShelf,
   submitCount,
 } from '../../support/scenarios.js';
-import { createOfflinePhone, setUpWarehouse } from './support.js';
+import { createOfflinePhone, setUpCheckedWarehouse } from './support.js';
 
-const warehouse = setUpWarehouse();
+const warehouse = setUpCheckedWarehouse();
 
 beforeEach(async () => {
   await stockShelf(warehouse, warehouse.mug, warehouse.shelfA, 10);
@@ -33,6 +35,13 @@ async function pickOffline() {
   phone.queueScan(towel);
   phone.queueAction('finish');
   return { task, phone };
+}
+
+async function approveMugCount(qty) {
+  const { operator, supervisor, mug, shelfA } = warehouse;
+  const count = await openCount(warehouse, { items: [mug] });
+  await submitCount(operator, count, qty > 0 ? [[shelfA, mug, qty]] : []);
+  await supervisor.post(`/counts/${count.id}/approve`);
 }
 
 async function listOperatorConflicts() {
@@ -85,13 +94,54 @@ describe('a shelf frozen in the meantime', () => {
   });
 
   test('does not book 3 picked offline from 10, since counted as 7, down to 4', async () => {
-    const { operator, supervisor, mug, shelfA } = warehouse;
+    const { mug, shelfA } = warehouse;
     const { phone } = await pickOffline();
-    const count = await openCount(warehouse, { items: [mug] });
-    await submitCount(operator, count, [[shelfA, mug, 7]]);
-    await supervisor.post(`/counts/${count.id}/approve`);
+    await approveMugCount(7);
     await phone.sendQueue();
     expect((await getStock(warehouse, mug, shelfA)).qtyOnHand).toBe(7);
+  });
+
+  test('is named as the cause when another shelf is still to be picked', async () => {
+    const { operator, mug, towel, shelfA, shelfB } = warehouse;
+    const jug = await createItem(warehouse);
+    await stockShelf(warehouse, jug, shelfB, 1);
+    const lines = [mug, towel, jug].map(item => [item, 1]);
+    const phone = createOfflinePhone(operator, await releasePick(warehouse, lines));
+    [shelfA, mug, towel].forEach(target => phone.queueScan(target));
+    await openCount(warehouse, { items: [towel] });
+    await phone.sendQueue();
+    expect(await listOperatorConflicts()).toMatchObject([{ message: 'Item frozen for counting.' }]);
+  });
+
+  test('can be counted again from the conflict', async () => {
+    const { phone } = await pickOffline();
+    await approveMugCount(7);
+    await phone.sendQueue();
+    const [{ id }] = await listOperatorConflicts();
+    await warehouse.supervisor.post(`/discrepancies/${id}/count`);
+    expect((await getStock(warehouse, warehouse.mug, warehouse.shelfA)).frozen).toBe(true);
+  });
+
+  test('says so when the count has left nothing to pick there', async () => {
+    const { operator, mug, shelfA } = warehouse;
+    const phone = createOfflinePhone(operator, await releasePick(warehouse, [[mug, 10]]));
+    phone.queueScan(shelfA);
+    phone.queueScan(mug, { qty: 10 });
+    await approveMugCount(0);
+    await phone.sendQueue();
+    expect(await listOperatorConflicts()).toMatchObject([
+      { message: 'Nothing is left to pick at A-01.', instructions: ['Put 10 × Mug back on A-01.'] },
+    ]);
+  });
+
+  test('refuses a placing even after the count has been approved', async () => {
+    const { operator, mug, shelfA } = warehouse;
+    const phone = createOfflinePhone(operator, await receiveGoods(warehouse, [[mug, 8]]));
+    phone.queueScan(mug);
+    phone.queueScan(shelfA);
+    phone.queueAction('finish');
+    await approveMugCount(18);
+    expect(await phone.sendQueue()).toEqual([200, 200, 409, 409]);
   });
 
   test('sends goods placed there back to staging', async () => {
@@ -158,10 +208,25 @@ test('a tote taken in the meantime refuses only that scan', async () => {
   expect(await phone.sendQueue()).toEqual([200, 409, 200, 200, 200]);
 });
 
+function cancelTask(task) {
+  return warehouse.supervisor.post(`/tasks/${task.id}/cancel`);
+}
+
+function cancelOrder({ sourceId }) {
+  return warehouse.supervisor.post(`/sales-orders/${sourceId}/cancel`);
+}
+
+async function cancelOrderAndReplacePutaway({ sourceId }) {
+  await cancelOrder({ sourceId });
+  await cancelTask(await findActiveTask(warehouse, 'putaway', sourceId));
+  await warehouse.supervisor.post('/tasks', { type: 'putaway', sourceId });
+}
+
 describe.each([
-  ['its task was cancelled', task => `/tasks/${task.id}/cancel`],
-  ['its order was cancelled', task => `/sales-orders/${task.sourceId}/cancel`],
-])('a handover refused because %s', (_cause, getCancelPath) => {
+  ['its task was cancelled', cancelTask],
+  ['its order was cancelled', cancelOrder],
+  ['its order was cancelled and the put-away replaced', cancelOrderAndReplacePutaway],
+])('a handover refused because %s', (_cause, withdrawHandover) => {
   test('can be accepted, with its receiver and time', async () => {
     const { operator, supervisor, mug } = warehouse;
     const courier = await supervisor.post('/couriers', { name: 'Swift' });
@@ -169,7 +234,7 @@ describe.each([
     const phone = createOfflinePhone(operator, task);
     phone.queueScan(task.details.parcels[0].label);
     phone.queueAction('finish', { courierId: courier.id, receiverName: 'Dana' });
-    await supervisor.post(getCancelPath(task));
+    await withdrawHandover(task);
     await phone.sendQueue();
 
     const [{ id }] = await listOpenDiscrepancies(warehouse);

@@ -10,9 +10,9 @@ import {
   stockShelf,
   submitCount,
 } from '../../support/scenarios.js';
-import { setUpWarehouse } from './support.js';
+import { setUpCheckedWarehouse } from './support.js';
 
-const warehouse = setUpWarehouse();
+const warehouse = setUpCheckedWarehouse();
 
 beforeEach(() => stockShelf(warehouse, warehouse.mug, warehouse.shelfA, 20));
 
@@ -86,10 +86,45 @@ describe('opening', () => {
   });
 });
 
+describe('an unexpected item that has been counted', () => {
+  async function countTowels() {
+    const { operator, towel, shelfB } = warehouse;
+    const count = await openCount(warehouse, { locations: [shelfB] });
+    const task = await startTask(operator, { id: count.taskId });
+    await postScan(operator, task, shelfB.barcode);
+    await postScan(operator, task, towel.barcode, { qty: 17 });
+    return count;
+  }
+
+  test('cannot be deactivated before the count is submitted', async () => {
+    const { supervisor, towel } = warehouse;
+    await countTowels();
+    await expect(supervisor.patch(`/items/${towel.id}`, { active: false })).rejects.toThrow(
+      'held by count CC-0001.',
+    );
+  });
+
+  test('leaves the operator no figure to read back once the count is cancelled', async () => {
+    const { taskId } = await postCountCommand(await countTowels(), 'cancel');
+    const task = await warehouse.operator.get(`/tasks/${taskId}`);
+    expect(JSON.stringify(task)).not.toMatch(/\+17|":17/);
+  });
+});
+
 describe('review', () => {
   test('keeps the scope frozen', async () => {
     await countMugs(20);
     expect((await getMugStock()).frozen).toBe(true);
+  });
+
+  test('holds up a pick until approval', async () => {
+    const { operator, mug, shelfA } = warehouse;
+    const pick = await startTask(operator, await releasePick(warehouse, [[mug, 1]]));
+    const count = await countMugs(19);
+    await postScan(operator, pick, shelfA.barcode);
+    expect((await postScan(operator, pick, mug.barcode)).message).toBe('Item frozen for counting.');
+    await postCountCommand(count, 'approve');
+    expect((await postScan(operator, pick, mug.barcode)).result).toBe('ok');
   });
 
   test('records a variance of zero too', async () => {

@@ -1,5 +1,6 @@
 import {
   completeTask,
+  createItem,
   createPurchaseOrder,
   findActiveTask,
   finishTask,
@@ -12,9 +13,9 @@ import {
   stockShelf,
   listOpenDiscrepancies,
 } from '../../support/scenarios.js';
-import { createOfflinePhone, setUpWarehouse } from './support.js';
+import { createOfflinePhone, setUpCheckedWarehouse } from './support.js';
 
-const warehouse = setUpWarehouse();
+const warehouse = setUpCheckedWarehouse();
 
 async function receiveShort(qtyExpected, qtyReceived) {
   const { operator, mug } = warehouse;
@@ -109,6 +110,14 @@ describe('the follow-on put-away', () => {
   });
 });
 
+test('release names a missing storage location', async () => {
+  const { supervisor, mug, shelfA, shelfB } = warehouse;
+  for (const { id } of [shelfA, shelfB]) {
+    await supervisor.patch(`/locations/${id}`, { active: false });
+  }
+  await expect(releaseReceive(warehouse, [[mug, 1]])).rejects.toThrow('no active storage location');
+});
+
 describe('the suggested shelf', () => {
   async function getSuggestion(item) {
     const { lines, locations } = await receiveGoods(warehouse, [[item, 1]]);
@@ -124,6 +133,15 @@ describe('the suggested shelf', () => {
     expect(await getSuggestion(warehouse.mug)).toBe('A-01');
     expect(await getSuggestion(warehouse.towel)).toBe('B-02');
     expect(await getSuggestion(warehouse.mug)).toBe('A-01');
+  });
+
+  test('is else the one with the fewest items, counting one on its way there once', async () => {
+    const { mug, towel, shelfA, shelfB } = warehouse;
+    await stockShelf(warehouse, mug, shelfA, 1);
+    await stockShelf(warehouse, towel, shelfB, 1);
+    await receiveGoods(warehouse, [[mug, 1]]);
+    expect(await getSuggestion(await createItem(warehouse))).toBe('A-01');
+    expect(await getSuggestion(await createItem(warehouse))).toBe('B-02');
   });
 
   test('is not a frozen one', async () => {

@@ -6,6 +6,7 @@ import {
   finishTask,
   getStock,
   listOpenDiscrepancies,
+  openCount,
   packOrder,
   pickOrder,
   postScan,
@@ -13,9 +14,9 @@ import {
   startTask,
   stockShelf,
 } from '../../support/scenarios.js';
-import { setUpWarehouse } from './support.js';
+import { setUpCheckedWarehouse } from './support.js';
 
-const warehouse = setUpWarehouse();
+const warehouse = setUpCheckedWarehouse();
 const ONE_PARCEL = { parcels: [{ weightKg: 1 }] };
 
 beforeEach(() => stockShelf(warehouse, warehouse.mug, warehouse.shelfA, 6));
@@ -77,6 +78,16 @@ describe('release', () => {
     expect(task.lines).toMatchObject([{ qtyTarget: 6 }]);
   });
 
+  test('takes from a frozen shelf only what the others lack', async () => {
+    const { mug, shelfA, shelfB } = warehouse;
+    await stockShelf(warehouse, mug, shelfB, 2);
+    await openCount(warehouse, { locations: [shelfA] });
+    expect((await releasePick(warehouse, [[mug, 3]])).lines).toMatchObject([
+      { fromLocationId: shelfA.id, qtyTarget: 1 },
+      { fromLocationId: shelfB.id, qtyTarget: 2 },
+    ]);
+  });
+
   test('avoids a shelf with an unresolved short pick', async () => {
     await stockShelf(warehouse, warehouse.mug, warehouse.shelfB, 1);
     await pickShort(1);
@@ -107,6 +118,13 @@ describe('after a short pick', () => {
     await expect(startTask(operator, pack)).rejects.toThrow('Waiting for the rest');
     await completeTask(operator, await findActiveTask(warehouse, 'pick', sourceId));
     expect((await startTask(operator, pack)).lines).toMatchObject([{ qtyTarget: 4 }]);
+  });
+
+  test('its location can be counted', async () => {
+    const { id } = await pickShort(3);
+    const { details } = await warehouse.supervisor.post(`/discrepancies/${id}/count`);
+    const count = await warehouse.supervisor.get(`/counts/${details.countId}`);
+    expect(count.locationIds).toEqual([warehouse.shelfA.id]);
   });
 
   test('the rest cannot be picked once packing has started', async () => {
@@ -174,6 +192,29 @@ describe('an item broken at the bench', () => {
     await completeTask(warehouse.operator, await findActiveTask(warehouse, 'pick', pack.sourceId));
     await finishPack(pack);
     expect((await getOrder(pack)).lines).toMatchObject([{ qtyOrdered: 3, qtyPacked: 3 }]);
+  });
+});
+
+test('pack and handover inherit the priority and due time of the pick', async () => {
+  const schedule = { priority: 1, dueAt: '2027-03-01T12:00:00.000Z' };
+  expect(await packOrder(warehouse, [[warehouse.mug, 1]], schedule)).toMatchObject(schedule);
+});
+
+describe('a parcel label', () => {
+  async function packMug(options) {
+    const { details } = await packOrder(warehouse, [[warehouse.mug, 1]], options);
+    return details.parcels[0].label;
+  }
+
+  test('is unique and plain ASCII, whatever the reference', async () => {
+    const labels = [await packMug({ ref: '注文 1' }), await packMug({ ref: 'Заказ 1' })];
+    expect(labels).toEqual(['P000001-1', 'P000002-1']);
+  });
+
+  test('from a carrier cannot go on a second order', async () => {
+    const parcels = [{ weightKg: 1, label: '1Z999AA1' }];
+    await packMug({ parcels });
+    await expect(packMug({ parcels })).rejects.toThrow('already belongs to a parcel');
   });
 });
 

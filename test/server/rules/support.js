@@ -2,31 +2,25 @@ import { randomUUID } from 'node:crypto';
 import { buildActionRequest } from '@shelfhand/domain/flows/requests.js';
 import { stepTask } from '@shelfhand/domain/flows/step.js';
 import { createItem, createLocation, ensureStaging } from '../../support/scenarios.js';
-import { startTestServer } from '../../support/server.js';
 import { listStockViolations } from '../../support/stockEquations.js';
-import { createTestWarehouse } from '../../support/warehouse.js';
+import { setUpWarehouse } from '../support.js';
 
-/**
- * Returns an object that holds, in each test, a new warehouse with a dock, two shelves and two
- * items. The stock equations are checked after every test.
- */
-export function setUpWarehouse() {
-  const warehouse = {};
-  beforeAll(async () => {
-    warehouse.server = await startTestServer();
-  });
-  beforeEach(async () => {
-    Object.assign(warehouse, await createTestWarehouse(warehouse.server));
-    warehouse.dock = await ensureStaging(warehouse);
-    warehouse.shelfA = await createLocation(warehouse, { code: 'A-01' });
-    warehouse.shelfB = await createLocation(warehouse, { code: 'B-02' });
-    warehouse.mug = await createItem(warehouse, { sku: 'MUG', name: 'Mug' });
-    warehouse.towel = await createItem(warehouse, { sku: 'TWL', name: 'Tea towel' });
-  });
+async function createMasterData(warehouse) {
+  return {
+    dock: await ensureStaging(warehouse),
+    shelfA: await createLocation(warehouse, { code: 'A-01' }),
+    shelfB: await createLocation(warehouse, { code: 'B-02' }),
+    mug: await createItem(warehouse, { sku: 'MUG', name: 'Mug' }),
+    towel: await createItem(warehouse, { sku: 'TWL', name: 'Tea towel' }),
+  };
+}
+
+/** Sets up a dock, two shelves and two items, and checks the stock equations after every test. */
+export function setUpCheckedWarehouse() {
+  const warehouse = setUpWarehouse({ populate: createMasterData });
   afterEach(async () => {
     expect(await listStockViolations(warehouse.server.db, warehouse.id)).toEqual([]);
   });
-  afterAll(() => warehouse.server.stop());
   return warehouse;
 }
 

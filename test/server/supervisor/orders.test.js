@@ -4,14 +4,11 @@ import {
   createSalesOrder,
   releasePick,
 } from '../../support/scenarios.js';
+import { stockWarehouse } from '../../support/supervisorScenarios.js';
 import { createTestWarehouse } from '../../support/warehouse.js';
-import { listField, setUpStockedWarehouse } from './fixture.js';
+import { listField, setUpWarehouse } from '../support.js';
 
-let warehouse;
-
-setUpStockedWarehouse(created => {
-  warehouse = created;
-});
+const warehouse = setUpWarehouse({ populate: stockWarehouse });
 
 function createFieldFault(status, field, message) {
   return { status, body: { error: { fields: { [field]: message } } } };

@@ -5,15 +5,12 @@ import {
   pickBowlsShort,
   receiveMugsShort,
   shipMugs,
+  stockWarehouse,
 } from '../../support/supervisorScenarios.js';
 import { createTestWarehouse } from '../../support/warehouse.js';
-import { listField, setUpStockedWarehouse } from './fixture.js';
+import { listField, setUpWarehouse } from '../support.js';
 
-let warehouse;
-
-setUpStockedWarehouse(created => {
-  warehouse = created;
-});
+const warehouse = setUpWarehouse({ populate: stockWarehouse });
 
 describe('counts', () => {
   test('a submitted count shows system, counted and variance', async () => {

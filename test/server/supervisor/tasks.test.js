@@ -5,15 +5,12 @@ import {
   causeRefusedHandover,
   countBowls,
   startBowlPick,
+  stockWarehouse,
 } from '../../support/supervisorScenarios.js';
 import { createTestWarehouse } from '../../support/warehouse.js';
-import { listField, setUpStockedWarehouse } from './fixture.js';
+import { listField, setUpWarehouse } from '../support.js';
 
-let warehouse;
-
-setUpStockedWarehouse(created => {
-  warehouse = created;
-});
+const warehouse = setUpWarehouse({ populate: stockWarehouse });
 
 describe('GET /tasks', () => {
   let colleague;
