@@ -7,6 +7,7 @@ export function AssignedTaskCard({ task, nowMs, onPress }) {
   const dates = useDates();
   return (
     <TaskCard
+      testID="assigned-task"
       type={task.type}
       title={formatTaskTitle(task)}
       subtitle={
