@@ -1,4 +1,5 @@
 import { getPrompt } from '@shelfhand/domain/flows/prompt.js';
+import { MAX_SYNC_ACTIONS } from '@shelfhand/domain/limits.js';
 import { waitUntil } from '../support/waitUntil.js';
 import { stopAllPhones } from './phone.js';
 import { startPick } from './pickFixture.js';
@@ -80,4 +81,13 @@ test('removes a task that was reassigned meanwhile, and explains it', async () =
     tasks: [],
     conflicts: [{ taskId: pick.taskId, message: 'This task is no longer assigned to you.' }],
   });
+});
+
+test('lists every action of a full batch that was refused', async () => {
+  const pick = await startPick({ mugQty: 1000 });
+  pick.network.setOnline(false);
+  pick.scanMugs(MAX_SYNC_ACTIONS);
+  pick.standIn.cancelTask(pick.taskId);
+  await reconnect(pick);
+  expect(pick.phone.getRejections()).toHaveLength(MAX_SYNC_ACTIONS);
 });

@@ -14,7 +14,7 @@ import {
 import { buildTaskView, foldOutcomes, replayAction, stampFinishTime } from './replay.js';
 
 const MAX_FINISHED_TASKS = 100;
-const MAX_REJECTIONS = 100;
+const MAX_REJECTIONS = 1000;
 
 const initialState = {
   scope: null,
