@@ -1,7 +1,7 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import OctagonX from 'lucide-react-native/icons/octagon-x';
 import { useEffect, useState } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { AccessibilityInfo, useWindowDimensions, View } from 'react-native';
 import { createStyles, radius, sizes, spacing } from '../../theme/index.js';
 import { Icon } from '../Icon.jsx';
 import { Text } from '../Text.jsx';
@@ -9,6 +9,10 @@ import { Touchable } from '../Touchable.jsx';
 import { useIsRecent } from './useIsRecent.js';
 
 const FLASH_MS = 300;
+const ICON_SIZE = 28;
+// Any larger, and a refusal would push the instruction off a phone's screen.
+const MAX_FONT_SCALE = 1.5;
+const MIN_INDENTED_WIDTH = 375;
 
 function getExplanation({ message, hint }) {
   return hint ? `${message} ${hint}` : message;
@@ -23,8 +27,57 @@ function useChangeCount(value) {
   return last.count;
 }
 
-/** Shows the last verdict until the next one replaces it. `action` is `{label, onPress}`. */
-export function VerdictBanner({ verdict, onUndo, action, style }) {
+function BannerText(props) {
+  return <Text color="onSolid" maxFontSizeMultiplier={MAX_FONT_SCALE} {...props} />;
+}
+
+function BannerLink({ label, onPress }) {
+  const styles = useStyles();
+  return (
+    <Touchable onPress={onPress} style={styles.link}>
+      <BannerText variant="strong" style={styles.linkText}>
+        {label}
+      </BannerText>
+    </Touchable>
+  );
+}
+
+function Acceptance({ verdict, alertKey, onUndo }) {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <Icon icon={CircleCheck} size={ICON_SIZE} color="onSolid" />
+      <View key={alertKey} role="alert" style={styles.fill}>
+        <BannerText variant="subtitle" numberOfLines={2}>
+          {verdict.message}
+        </BannerText>
+      </View>
+      {onUndo && <BannerLink label="Undo" onPress={onUndo} />}
+    </View>
+  );
+}
+
+function Refusal({ verdict, action }) {
+  const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
+  return (
+    <View role="alert" style={styles.refusal}>
+      <View style={styles.row}>
+        <Icon icon={OctagonX} size={ICON_SIZE} color="onSolid" />
+        <BannerText variant="title" style={styles.fill}>
+          {verdict.title}
+        </BannerText>
+        {action && <BannerLink {...action} />}
+      </View>
+      <BannerText style={width / fontScale >= MIN_INDENTED_WIDTH && styles.indented}>
+        {getExplanation(verdict)}
+      </BannerText>
+    </View>
+  );
+}
+
+/** Shows the last verdict until the next one replaces it. A refusal's `action` is `{label, onPress}`. */
+export function VerdictBanner({ verdict, onUndo, action }) {
   const styles = useStyles();
   const isFlashing = useIsRecent(verdict, FLASH_MS);
   // A browser announces an alert when it is inserted, so a repeated text needs a new element.
@@ -40,36 +93,16 @@ export function VerdictBanner({ verdict, onUndo, action, style }) {
   if (!verdict) {
     return null;
   }
-  const isGood = verdict.result === 'ok';
-  const link = action ?? (isGood && onUndo ? { label: 'Undo', onPress: onUndo } : null);
-  const flashStyle = isGood ? styles.goodFlash : styles.badFlash;
-
+  const tone = verdict.result === 'ok' ? 'good' : 'bad';
   return (
     <View
       testID="verdict"
-      style={[styles.banner, isGood ? styles.good : styles.bad, isFlashing && flashStyle, style]}
+      style={[styles.banner, styles[tone], isFlashing && styles[`${tone}Flash`]]}
     >
-      <Icon icon={isGood ? CircleCheck : OctagonX} size={isGood ? 28 : 34} color="onSolid" />
-      <View key={alertKey} role="alert" style={styles.words}>
-        {verdict.title ? (
-          <Text variant="title" color="onSolid">
-            {verdict.title}
-          </Text>
-        ) : null}
-        <Text
-          variant={verdict.title ? 'body' : 'subtitle'}
-          color="onSolid"
-          numberOfLines={isGood ? 2 : undefined}
-        >
-          {getExplanation(verdict)}
-        </Text>
-      </View>
-      {link && (
-        <Touchable onPress={link.onPress} style={styles.link}>
-          <Text variant="strong" color="onSolid" style={styles.linkText}>
-            {link.label}
-          </Text>
-        </Touchable>
+      {tone === 'good' ? (
+        <Acceptance verdict={verdict} alertKey={alertKey} onUndo={onUndo} />
+      ) : (
+        <Refusal key={alertKey} verdict={verdict} action={action} />
       )}
     </View>
   );
@@ -77,9 +110,7 @@ export function VerdictBanner({ verdict, onUndo, action, style }) {
 
 const useStyles = createStyles(colors => ({
   banner: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
+    justifyContent: 'center',
     minHeight: sizes.flowTouch,
     paddingHorizontal: spacing.md,
     borderRadius: radius.card,
@@ -88,12 +119,15 @@ const useStyles = createStyles(colors => ({
   bad: { backgroundColor: colors.badSolid },
   goodFlash: { boxShadow: `0 0 0 4px ${colors.aimGood}` },
   badFlash: { boxShadow: `0 0 0 4px ${colors.aimBad}` },
-  words: { flex: 1, paddingVertical: spacing.sm },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1, paddingLeft: spacing.md, paddingVertical: 6 },
+  refusal: { paddingTop: spacing.xs, paddingBottom: 10 },
+  indented: { marginLeft: ICON_SIZE + spacing.md },
   link: {
     justifyContent: 'center',
     minHeight: sizes.flowTouch,
-    marginHorizontal: -spacing.sm,
-    paddingHorizontal: spacing.md,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.xs,
     borderRadius: radius.card,
   },
   linkText: { textDecorationLine: 'underline' },

@@ -1,13 +1,13 @@
 import Printer from 'lucide-react-native/icons/printer';
 import { useState } from 'react';
-import { Button } from '../../components/Button.jsx';
 import { PrintLabelsSheet } from '../../components/labels/PrintLabelsSheet.jsx';
+import { FlowLink } from './frame/FlowLink.jsx';
 
 export function PrintLabelsButton({ request, ...buttonProps }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
-      <Button variant="link" icon={Printer} {...buttonProps} onPress={() => setIsOpen(true)} />
+      <FlowLink icon={Printer} {...buttonProps} onPress={() => setIsOpen(true)} />
       {isOpen && <PrintLabelsSheet visible request={request} onClose={() => setIsOpen(false)} />}
     </>
   );

@@ -1,23 +1,26 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton.jsx';
 import { PageHeader } from '../../components/PageHeader.jsx';
 import { OfflineBanner } from '../../components/sync/OfflineBanner.jsx';
 import { SyncIndicator } from '../../components/sync/SyncIndicator.jsx';
+import { sizes } from '../../theme/index.js';
 
-const MIN_ONE_LINE_WIDTH = 360;
+const BUTTON_COUNT = 3;
+const TITLE_CHARACTER_WIDTH = 11;
 
 const HeaderActions = memo(function HeaderActions({ onReportProblem }) {
   return (
     <>
-      <SyncIndicator />
+      <SyncIndicator style={styles.action} />
       {onReportProblem && (
         <IconButton
           icon={Flag}
           label="Report a problem"
           color="onHeader"
           onPress={onReportProblem}
+          style={styles.action}
         />
       )}
     </>
@@ -26,9 +29,10 @@ const HeaderActions = memo(function HeaderActions({ onReportProblem }) {
 
 /** The header of every task screen: PageHeader with the sync state and the offline banner. */
 export const TaskHeader = memo(function TaskHeader({ title, onReportProblem, ...headerProps }) {
-  const { width } = useWindowDimensions();
-  // Beside two actions a narrow header would otherwise wrap at the hyphen inside the reference.
-  const isStacked = Boolean(onReportProblem) && width < MIN_ONE_LINE_WIDTH;
+  const { width, fontScale } = useWindowDimensions();
+  // A title that does not fit would otherwise wrap at the hyphen inside the reference.
+  const isStacked =
+    title.length * TITLE_CHARACTER_WIDTH * fontScale > width - BUTTON_COUNT * sizes.flowTouch;
   return (
     <>
       <PageHeader
@@ -39,4 +43,8 @@ export const TaskHeader = memo(function TaskHeader({ title, onReportProblem, ...
       <OfflineBanner />
     </>
   );
+});
+
+const styles = StyleSheet.create({
+  action: { width: sizes.flowTouch, height: sizes.flowTouch },
 });

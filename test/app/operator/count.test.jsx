@@ -60,3 +60,37 @@ test('an item that was not expected on the shelf adds a line', async () => {
   const addedLine = { itemId: floor.jar.id, fromLocationId: floor.shelfA.id, qtyDone: 2 };
   await floor.expectSyncedTask(task, { lines: [{}, {}, { qtyDone: 0 }, addedLine] });
 });
+
+describe('with a shelf that is expected to be empty', () => {
+  async function countFirstShelf() {
+    const { mug, shelfA, shelfB } = floor;
+    const task = await floor.startTask({
+      type: 'count',
+      lines: [{ item: mug, from: shelfA }],
+      locations: { [shelfA.id]: shelfA, [shelfB.id]: shelfB },
+      details: { locationIds: [shelfA.id, shelfB.id] },
+    });
+    floor.scanCodes('A-1', 'MUG');
+    return task;
+  }
+
+  test('Submit asks first if it was not visited', async () => {
+    await countFirstShelf();
+    await pressButton('Submit');
+    expect(screen.getByText('You have not been to B-1')).toBeOnTheScreen();
+  });
+
+  test('"Submit anyway" submits the count', async () => {
+    const task = await countFirstShelf();
+    await pressButton('Submit');
+    await pressButton('Submit anyway');
+    await floor.expectSyncedTask(task, { status: 'done' });
+  });
+
+  test('Submit does not ask once it was scanned', async () => {
+    const task = await countFirstShelf();
+    floor.scanCodes('B-1');
+    await pressButton('Submit');
+    await floor.expectSyncedTask(task, { status: 'done' });
+  });
+});

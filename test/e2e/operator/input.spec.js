@@ -108,3 +108,25 @@ test('a refusal moves neither the stepper nor the main button', async ({
   await expect(getVerdict(page)).toContainText('Not on this order');
   expect(await getBoxes()).toEqual(boxesBefore);
 });
+
+test('a double tap on "All 12" does not press Finish, which takes its place', async ({
+  page,
+  warehouse,
+  stockedFloor: { mug, shelfA },
+  openFlow,
+}) => {
+  await page.clock.install();
+  await openFlow(await releasePick(warehouse, [[mug, 12]]));
+  await scanCodes(page, [shelfA.barcode, mug.barcode]);
+  const { x, y, width, height } = await getButton(page, 'All 12').boundingBox();
+  const tapFooter = () => page.touchscreen.tap(x + width / 2, y + height / 2);
+  await page.clock.pauseAt(Date.now() + 5000);
+
+  await tapFooter();
+  await expect(getButton(page, 'Finish')).toBeVisible();
+  await tapFooter();
+  await page.clock.resume();
+  await scanCode(page, 'TOTE-7');
+
+  await expect(getVerdict(page)).toContainText('Picking into TOTE-7');
+});

@@ -2,6 +2,7 @@ import { isOpenLine } from '@shelfhand/domain/flows/lines.js';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import ScanBarcode from 'lucide-react-native/icons/scan-barcode';
+import { ConfirmDialog } from '../../../components/ConfirmDialog.jsx';
 import { FlowButton } from '../frame/FlowButton.jsx';
 import { FlowFrame } from '../frame/FlowFrame.jsx';
 import { InstructionCard } from '../frame/InstructionCard.jsx';
@@ -36,6 +37,20 @@ function CountInstruction({ task, prompt: { step, line, location } }) {
   );
 }
 
+/** Once every line is counted, the only shelves left to go to are those that were never scanned. */
+function findUnvisitedLocation({ step, location, nextLocation }) {
+  return step === 'location' ? location : nextLocation;
+}
+
+function submitCount(flow) {
+  const location = findUnvisitedLocation(flow.prompt);
+  if (location) {
+    flow.openSheet('unvisited', { locationCode: location.code });
+  } else {
+    flow.finishTasks();
+  }
+}
+
 function renderButtons(flow) {
   const { step, nextLocation, locationLines, locationCount, progress, finishBlocker } = flow.prompt;
   const canMoveOn = step === 'location' ? locationCount > 1 : Boolean(nextLocation);
@@ -52,7 +67,7 @@ function renderButtons(flow) {
           onPress={() => flow.performAction({ type: 'skip' })}
         />
       )}
-      <FlowButton label="Submit" blocker={blocker} onPress={flow.finishTasks} />
+      <FlowButton label="Submit" blocker={blocker} onPress={() => submitCount(flow)} />
     </>
   );
 }
@@ -92,6 +107,17 @@ export function CountFlow({ task }) {
         onOpenKeypad={flow.openKeypad}
         onSetQuantity={isAtShelf ? flow.setQuantity : undefined}
       />
+      {flow.sheet?.type === 'unvisited' && (
+        <ConfirmDialog
+          visible
+          title={`You have not been to ${flow.sheet.locationCode}`}
+          message="Anything on a shelf that you have not scanned is left out of this count."
+          cancelLabel="Keep counting"
+          confirmLabel="Submit anyway"
+          onConfirm={flow.finishTasks}
+          onClose={flow.closeSheet}
+        />
+      )}
     </FlowFrame>
   );
 }

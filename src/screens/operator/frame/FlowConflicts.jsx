@@ -36,7 +36,6 @@ export const FlowConflicts = memo(function FlowConflicts({ taskId, conflicts, on
   const signature = JSON.stringify(openConflicts.map(({ id, instructions }) => [id, instructions]));
   return signature === readSignature ? (
     <Button
-      compact
       variant="dangerOutline"
       icon={TriangleAlert}
       label={NEEDS_SUPERVISOR}

@@ -1,6 +1,5 @@
 import { useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Footer } from '../../../components/Footer.jsx';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ScanInput } from '../../../components/scanning/ScanInput.jsx';
 import { VerdictBanner } from '../../../components/scanning/VerdictBanner.jsx';
 import { Screen } from '../../../components/Screen.jsx';
@@ -8,10 +7,21 @@ import { showToast } from '../../../components/toast.jsx';
 import { spacing } from '../../../theme/index.js';
 import { TaskHeader } from '../TaskHeader.jsx';
 import { formatTaskTitle } from '../taskText.js';
+import { Deferred } from './Deferred.jsx';
 import { FlowConflicts } from './FlowConflicts.jsx';
 import { FlowSheets } from './FlowSheets.jsx';
+import { GuardedFooter } from './GuardedFooter.jsx';
 import { useIsCompact } from './useIsCompact.js';
 import { useStepScroll } from './useStepScroll.js';
+
+const SCAN_AREA_WINDOW_SHARE = 0.28;
+const MAX_SCAN_AREA_HEIGHT = 212;
+
+/** The height that a fixed viewfinder shares with the verdict, so that nothing below them moves. */
+function useScanAreaHeight() {
+  const { height } = useWindowDimensions();
+  return Math.min(MAX_SCAN_AREA_HEIGHT, Math.round(height * SCAN_AREA_WINDOW_SHARE));
+}
 
 /**
  * The frame of all six flows: `steps` and `instruction`, then the viewfinder with the verdict,
@@ -30,13 +40,18 @@ export function FlowFrame({
   buttons,
   children,
 }) {
-  const { task, verdict, sheet, openSheet, closeSheet } = flow;
+  const { task, prompt, verdict, sheet, openSheet, closeSheet } = flow;
   const isCompact = useIsCompact();
-  const { scrollProps, onStepLayout, scrollToTop } = useStepScroll(flow.prompt.step, verdict);
+  const scanAreaHeight = useScanAreaHeight();
+  const { scrollProps, onStepLayout, scrollToTop } = useStepScroll(prompt.step, verdict);
   const [isManualEntry, setIsManualEntry] = useState(false);
   const isHidden = viewfinder === 'hidden';
   const gapStyle = isCompact ? styles.compactGap : styles.gap;
   const growStyle = viewfinder === 'fill' && styles.grow;
+
+  // A scan paints its verdict first and the rest of the screen in the next frame. Taps and typing
+  // are not deferred, since the next one builds on the value that is shown.
+  const isAfterScan = Boolean(verdict?.kind) && !sheet;
 
   const openProblemSheet = useCallback(() => {
     setIsManualEntry(false);
@@ -62,32 +77,38 @@ export function FlowFrame({
     <Screen
       scroll={false}
       header={
-        <TaskHeader
-          title={title}
-          bandLeft={bandLeft}
-          bandRight={bandRight}
-          onReportProblem={openProblemSheet}
-        />
+        <Deferred isEnabled={isAfterScan}>
+          <TaskHeader
+            title={title}
+            bandLeft={bandLeft}
+            bandRight={bandRight}
+            onReportProblem={openProblemSheet}
+          />
+        </Deferred>
       }
-      footer={<Footer>{buttons}</Footer>}
+      footer={
+        <Deferred isEnabled={isAfterScan}>
+          <GuardedFooter isGuarded={!isAfterScan} guardKey={`${prompt.step}/${prompt.line?.id}`}>
+            {buttons}
+          </GuardedFooter>
+        </Deferred>
+      }
     >
       <ScrollView
         {...scrollProps}
         alwaysBounceVertical={false}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        contentContainerStyle={[styles.content, isCompact && styles.compactContent, gapStyle]}
+        contentContainerStyle={[styles.content, isCompact && styles.compactContent]}
       >
         <View onLayout={onStepLayout} style={[gapStyle, growStyle]}>
           <FlowConflicts taskId={task.id} conflicts={task.conflicts} onShow={scrollToTop} />
-          {steps}
-          {instruction}
+          <Deferred isEnabled={isAfterScan}>
+            {steps}
+            {instruction}
+          </Deferred>
           <View
-            style={[
-              gapStyle,
-              growStyle,
-              viewfinder === 'fixed' && (isCompact ? styles.compactScanArea : styles.scanArea),
-            ]}
+            style={[gapStyle, growStyle, viewfinder === 'fixed' && { minHeight: scanAreaHeight }]}
           >
             <ScanInput
               onScan={handleScan}
@@ -99,7 +120,9 @@ export function FlowFrame({
             <VerdictBanner verdict={verdict} onUndo={flow.undoAction} action={verdictAction} />
           </View>
         </View>
-        {children}
+        <Deferred isEnabled={isAfterScan}>
+          <View style={[gapStyle, viewfinder !== 'fill' && styles.rows]}>{children}</View>
+        </Deferred>
       </ScrollView>
       {sheet && <FlowSheets flow={flow} onLabelUnreadable={() => setIsManualEntry(!isHidden)} />}
     </Screen>
@@ -111,10 +134,8 @@ const styles = StyleSheet.create({
   compactContent: { paddingVertical: spacing.sm },
   gap: { gap: 10 },
   compactGap: { gap: spacing.sm },
+  rows: { marginTop: 10 },
   grow: { flexGrow: 1 },
-  // The verdict takes its height from the viewfinder, so nothing below the two moves.
-  scanArea: { minHeight: 212 },
-  compactScanArea: { minHeight: 184 },
   viewfinder: { flexGrow: 1, flexShrink: 0, flexBasis: 72, height: 72 },
   hidden: { display: 'none' },
 });

@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from '../../../components/Card.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { Row } from '../../../components/Row.jsx';
-import { Text } from '../../../components/Text.jsx';
 import { sizes, spacing, textVariants } from '../../../theme/index.js';
 import { ItemCodes } from './ItemCodes.jsx';
+import { StepText } from './StepText.jsx';
 import { useIsCompact } from './useIsCompact.js';
 
 const HORIZONTAL_INSET = 4 * spacing.lg;
@@ -52,21 +52,21 @@ const Instruction = memo(function Instruction({
     <View accessible aria-live="polite" style={styles.heading}>
       <Row>
         <Icon icon={blocker ? blockerIcon : icon} size={20} color={labelColor} />
-        <Text variant="strong" color={labelColor} maxFontSizeMultiplier={1.4} style={styles.label}>
+        <StepText variant="strong" color={labelColor} style={styles.label}>
           {blocker ?? label}
-        </Text>
+        </StepText>
       </Row>
-      <Text
+      <StepText
         variant={variant}
         color={blocker ? 'muted' : 'heading'}
         numberOfLines={4}
-        maxFontSizeMultiplier={code ? 1 : 1.5}
+        allowFontScaling={!code}
         style={font}
       >
         {text}
-      </Text>
+      </StepText>
       {(item || detail) && (
-        <Text variant="secondary">{item ? <ItemCodes item={item} /> : detail}</Text>
+        <StepText variant="secondary">{item ? <ItemCodes item={item} /> : detail}</StepText>
       )}
     </View>
   );

@@ -2,7 +2,7 @@ import { formatQuantity } from '@shelfhand/domain/quantities.js';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from '../../../components/Divider.jsx';
 import { Row } from '../../../components/Row.jsx';
-import { Text } from '../../../components/Text.jsx';
+import { StepText } from './StepText.jsx';
 
 /** The foot of an instruction card: what comes after this scan, and how much of it. */
 export function QuantityRow({ title, subtitle, qty, unit }) {
@@ -11,17 +11,17 @@ export function QuantityRow({ title, subtitle, qty, unit }) {
       <Divider />
       <Row gap="md">
         <View style={styles.names}>
-          <Text variant="subtitle" numberOfLines={2}>
+          <StepText variant="subtitle" numberOfLines={2}>
             {title}
-          </Text>
-          <Text variant="secondary" numberOfLines={1}>
+          </StepText>
+          <StepText variant="secondary" numberOfLines={1}>
             {subtitle}
-          </Text>
+          </StepText>
         </View>
-        <Text variant="display" maxFontSizeMultiplier={1.4}>
+        <StepText variant="display">
           {formatQuantity(qty)}
-          <Text variant="secondary"> {unit}</Text>
-        </Text>
+          <StepText variant="secondary"> {unit}</StepText>
+        </StepText>
       </Row>
     </>
   );

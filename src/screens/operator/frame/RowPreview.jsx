@@ -8,13 +8,20 @@ export const MAX_PREVIEW_ROWS = 8;
  * The first of `rows` under the viewfinder, so that a scan costs the same on a task of any size.
  * If there are more, a button opens `allRows` in a sheet.
  */
-export function RowPreview({ flow, rows, allRows = rows, noun, renderRow }) {
+export function RowPreview({
+  flow,
+  rows,
+  allRows = rows,
+  maxRowCount = MAX_PREVIEW_ROWS,
+  noun,
+  renderRow,
+}) {
   return (
     <>
-      {rows.slice(0, MAX_PREVIEW_ROWS).map(row => (
+      {rows.slice(0, maxRowCount).map(row => (
         <Fragment key={row.id}>{renderRow(row)}</Fragment>
       ))}
-      {rows.length > MAX_PREVIEW_ROWS && (
+      {rows.length > maxRowCount && (
         <FlowButton
           variant="outline"
           label={`Show all ${allRows.length} ${noun}`}

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { createStyles, radius, spacing } from '../../../theme/index.js';
+import { createStyles, radius, sizes, spacing } from '../../../theme/index.js';
 import { useIsCompact } from './useIsCompact.js';
 
 const TEXT_COLORS = { done: 'good', current: 'onPrimary', upcoming: 'muted' };
@@ -89,5 +89,10 @@ const useStyles = createStyles(colors => ({
   current: { backgroundColor: colors.primary },
   upcoming: { backgroundColor: colors.neutralTint },
   shrink: { flexShrink: 1 },
-  linesButton: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  linesButton: {
+    width: sizes.flowTouch,
+    height: sizes.flowTouch,
+    marginVertical: -spacing.md,
+    marginRight: -spacing.lg,
+  },
 }));

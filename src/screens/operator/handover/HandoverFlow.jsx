@@ -20,6 +20,7 @@ import { ReceiverSheet } from './ReceiverSheet.jsx';
 import { ShipmentCard } from './ShipmentCard.jsx';
 
 const STEP_LABELS = { courier: 'Courier', parcels: 'Parcels', receiver: 'Receiver' };
+const MAX_PREVIEW_ORDERS = 4;
 const EMPTY_DRAFT = { courierId: null, receiverName: '', keptBackIds: [] };
 
 function HandoverInstruction({ step, collection: { incomplete, others } }) {
@@ -110,12 +111,8 @@ export function HandoverFlow({ task }) {
       handoverId: createUuid(),
     };
     flow.closeSheet();
-    if (
-      flow.finishTasks(
-        fields,
-        ready.map(({ id }) => id),
-      )
-    ) {
+    const readyIds = ready.map(({ id }) => id);
+    if (flow.finishTasks(fields, readyIds)) {
       setDraft({ ...EMPTY_DRAFT, keptBackIds: listIdsToKeepBack(collection) });
     }
   }
@@ -143,6 +140,7 @@ export function HandoverFlow({ task }) {
           <RowPreview
             flow={flow}
             noun="orders"
+            maxRowCount={MAX_PREVIEW_ORDERS}
             rows={[...incomplete, ...ready, ...others]}
             renderRow={shipment => (
               <ShipmentCard

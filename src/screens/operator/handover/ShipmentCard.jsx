@@ -3,12 +3,12 @@ import { NEEDS_SUPERVISOR } from '@shelfhand/domain/messages.js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
-import { Button } from '../../../components/Button.jsx';
 import { Card } from '../../../components/Card.jsx';
 import { ProgressBar } from '../../../components/ProgressBar.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { sizes, spacing } from '../../../theme/index.js';
+import { spacing } from '../../../theme/index.js';
+import { FlowLink } from '../frame/FlowLink.jsx';
 import { PrintLabelsButton } from '../PrintLabelsButton.jsx';
 import { ParcelRow } from './ParcelRow.jsx';
 
@@ -58,15 +58,12 @@ export const ShipmentCard = memo(function ShipmentCard({
           label="Print labels"
           aria-label={`Print labels of ${task.ref}`}
           request={{ kind: 'parcels', taskId: task.id }}
-          style={styles.link}
         />
         {(progress.done > 0 || isKeptBack) && (
-          <Button
-            variant="link"
+          <FlowLink
             label={toggleLabel}
             aria-label={`${toggleLabel}: ${task.ref}`}
             onPress={() => onSetKeptBack(task.id, !isKeptBack)}
-            style={styles.link}
           />
         )}
       </Row>
@@ -78,5 +75,4 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: 0 },
   names: { flex: 1 },
   links: { marginHorizontal: -spacing.sm, marginTop: -spacing.sm },
-  link: { minHeight: sizes.flowTouch },
 });

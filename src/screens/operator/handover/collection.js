@@ -1,4 +1,8 @@
+import { weakMapMemoize } from '@reduxjs/toolkit';
 import { getPrompt } from '@shelfhand/domain/flows/prompt.js';
+
+// A scan changes one task of the collection, so the others keep their prompts.
+const getCachedPrompt = weakMapMemoize(getPrompt);
 
 function hasScannedParcel({ prompt }) {
   return prompt.progress.done > 0;
@@ -18,7 +22,7 @@ export function describeCollection({ tasks, openedTaskId, keptBackIds }) {
     .map(task => ({
       id: task.id,
       task,
-      prompt: getPrompt(task),
+      prompt: getCachedPrompt(task),
       isKeptBack: keptBackIds.includes(task.id),
     }));
   const isIncluded = shipment =>

@@ -9,27 +9,29 @@ import { FlowButton } from '../frame/FlowButton.jsx';
 import { QuantityStepper } from '../quantity/QuantityStepper.jsx';
 import { getProgressBadge } from './lineBadges.js';
 
+const MAX_TITLE_LENGTH = 24;
+
 /** The line that was scanned last, with its stepper. A count's line has no target to show. */
 export function ActiveLineCard({ flow, question, targetLabel }) {
   const { line, item, maxQty } = flow.prompt;
   const target = line.qtyTarget === null ? null : formatQuantity(line.qtyTarget);
   return (
     <Card selected testID="active-line" style={styles.card}>
-      <Row>
-        <View style={styles.names}>
-          {question && <Text variant="label">{question}</Text>}
-          <Text variant={question ? 'headline' : 'title'} numberOfLines={2}>
-            {item.name}
+      <View>
+        {question && <Text variant="label">{question}</Text>}
+        <Text
+          variant={item.name.length > MAX_TITLE_LENGTH ? 'subtitle' : 'title'}
+          numberOfLines={2}
+        >
+          {item.name}
+        </Text>
+        <Row>
+          <Text variant="secondary" style={styles.details}>
+            {target ? `${item.sku} · ${targetLabel}\u00a0${target}` : item.sku}
           </Text>
-          <Row gap="xs">
-            <Text variant="secondary" numberOfLines={1} style={styles.sku}>
-              {item.sku}
-            </Text>
-            {target && <Text variant="secondary">{`· ${targetLabel} ${target}`}</Text>}
-          </Row>
-        </View>
-        {target && <Badge {...getProgressBadge(line)} />}
-      </Row>
+          {target && <Badge {...getProgressBadge(line)} />}
+        </Row>
+      </View>
       <Row wrap align="stretch">
         <QuantityStepper
           value={line.qtyDone}
@@ -41,7 +43,6 @@ export function ActiveLineCard({ flow, question, targetLabel }) {
         />
         {target && (
           <FlowButton
-            compact
             variant="outline"
             label={`All ${target}`}
             disabled={line.qtyDone >= line.qtyTarget}
@@ -56,8 +57,7 @@ export function ActiveLineCard({ flow, question, targetLabel }) {
 
 const styles = StyleSheet.create({
   card: { gap: 10, paddingVertical: spacing.md },
-  names: { flex: 1 },
-  sku: { flexShrink: 1 },
+  details: { flex: 1 },
   stepper: { flexGrow: 20, flexBasis: 168 },
   allButton: { flexGrow: 1, paddingHorizontal: spacing.md, borderRadius: radius.card },
 });

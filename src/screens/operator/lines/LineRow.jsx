@@ -6,13 +6,13 @@ import Snowflake from 'lucide-react-native/icons/snowflake';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Badge } from '../../../components/Badge.jsx';
-import { Button } from '../../../components/Button.jsx';
 import { Card } from '../../../components/Card.jsx';
 import { Icon } from '../../../components/Icon.jsx';
 import { ProgressBar } from '../../../components/ProgressBar.jsx';
 import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { sizes, spacing } from '../../../theme/index.js';
+import { spacing } from '../../../theme/index.js';
+import { FlowLink } from '../frame/FlowLink.jsx';
 import { getProgressBadge } from './lineBadges.js';
 import { getLineLocation } from './lineLocation.js';
 
@@ -76,8 +76,7 @@ const LineCard = memo(function LineCard({
         </View>
         {!isUncounted && <LineQuantity line={line} unit={item.unit} />}
         {isUncounted && onSetQuantity && (
-          <Button
-            variant="link"
+          <FlowLink
             label="None here"
             aria-label={`None here: ${item.name}`}
             onPress={() => onSetQuantity(line.id, 0)}
@@ -117,5 +116,5 @@ const styles = StyleSheet.create({
   card: { gap: spacing.sm, paddingVertical: spacing.md },
   names: { flex: 1 },
   progress: { flex: 1 },
-  noneHere: { minHeight: sizes.flowTouch, marginVertical: -spacing.sm, marginRight: -spacing.sm },
+  noneHere: { marginVertical: -spacing.sm, marginRight: -spacing.sm },
 });

@@ -60,7 +60,13 @@ export function RouteOverview({ flow, sheetHeader, ...rowProps }) {
 }
 
 const styles = StyleSheet.create({
-  card: { minHeight: sizes.flowTouch, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: {
+    marginTop: 10,
+    minHeight: sizes.flowTouch,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
   code: { flexShrink: 1 },
   name: { flex: 1 },
 });

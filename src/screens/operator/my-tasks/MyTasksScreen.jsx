@@ -29,6 +29,12 @@ const TILES = {
   doneToday: { label: 'Done today', icon: CircleCheck, color: 'good' },
 };
 
+const LIST_HEADINGS = {
+  toDo: 'Up next',
+  dueSoon: 'Due within the hour',
+  doneToday: 'Finished today',
+};
+
 const EMPTY_STATES = {
   toDo: {
     drawing: 'tasks',
@@ -47,29 +53,35 @@ const EMPTY_STATES = {
   },
 };
 
-function TaskRow({ row, nowMs, isRefreshing, onRefresh }) {
+function ListHeading({ title, isRefreshing, onRefresh }) {
+  return (
+    <Row justify="space-between">
+      <Text role="heading" variant="strong" style={styles.shrink}>
+        {title}
+      </Text>
+      <IconButton
+        icon={RefreshCw}
+        label="Refresh"
+        color="muted"
+        disabled={isRefreshing}
+        onPress={onRefresh}
+        style={styles.refresh}
+      />
+    </Row>
+  );
+}
+
+function TaskRow({ row, nowMs }) {
   const navigation = useNavigation();
   const dates = useDates();
   if (row.kind === 'heading') {
     return (
-      <Row justify="space-between" style={!row.hasRefresh && styles.heading}>
-        <Text role="heading" variant="strong">
-          {row.title}
-        </Text>
-        {row.hasRefresh && (
-          <IconButton
-            icon={RefreshCw}
-            label="Refresh"
-            color="muted"
-            disabled={isRefreshing}
-            onPress={onRefresh}
-            style={styles.refresh}
-          />
-        )}
-      </Row>
+      <Text role="heading" variant="strong" style={styles.heading}>
+        {row.title}
+      </Text>
     );
   }
-  const task = row.record;
+  const { task } = row;
   if (row.kind === 'done') {
     const subtitle = [task.partyName, `done ${dates.formatTime(task.finishedAt)}`]
       .filter(Boolean)
@@ -90,6 +102,7 @@ function MyTasks({ work }) {
   const nowMs = useNow();
   const [filter, setFilter] = useState('toDo');
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const isLoaded = !work.isLoading && !work.error;
   const tasksByFilter = {
     toDo: work.tasks,
     dueSoon: work.tasks.filter(task => isDueSoon(task, nowMs)),
@@ -112,8 +125,8 @@ function MyTasks({ work }) {
         <StatTile
           key={name}
           {...tile}
-          value={work.isLoading ? null : tasksByFilter[name].length}
-          selected={name === filter}
+          value={isLoaded ? tasksByFilter[name].length : null}
+          selected={name === filter && filter !== 'toDo'}
           onPress={() => setFilter(name === filter ? 'toDo' : name)}
         />
       ))}
@@ -121,31 +134,27 @@ function MyTasks({ work }) {
   );
   return (
     <Screen scroll={false} header={header}>
-      <View style={styles.banner}>
-        <OfflineBanner rounded />
-      </View>
+      <View style={styles.banner}>{!work.error && <OfflineBanner rounded />}</View>
       <List
         key={filter}
         rows={listTaskRows(filter, tasksByFilter[filter])}
         getRowType={row => row.kind}
-        renderRow={row => (
-          <TaskRow row={row} nowMs={nowMs} isRefreshing={isRefreshing} onRefresh={refreshTasks} />
-        )}
+        renderRow={row => <TaskRow row={row} nowMs={nowMs} />}
         header={
-          unlistedConflicts.length > 0 &&
-          unlistedConflicts.map(conflict => (
-            <ConflictNotice key={conflict.id} conflict={conflict} showTask />
-          ))
+          isLoaded && (
+            <>
+              {unlistedConflicts.map(conflict => (
+                <ConflictNotice key={conflict.id} conflict={conflict} showTask />
+              ))}
+              <ListHeading
+                title={LIST_HEADINGS[filter]}
+                isRefreshing={isRefreshing}
+                onRefresh={refreshTasks}
+              />
+            </>
+          )
         }
-        empty={{
-          ...EMPTY_STATES[filter],
-          action: {
-            label: 'Refresh',
-            icon: RefreshCw,
-            loading: isRefreshing,
-            onPress: refreshTasks,
-          },
-        }}
+        empty={{ ...EMPTY_STATES[filter], style: styles.empty }}
         isLoading={work.isLoading}
         error={work.error}
         isRefreshing={isRefreshing}
@@ -165,5 +174,7 @@ export function MyTasksScreen() {
 const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg, marginTop: 6 },
   heading: { paddingTop: spacing.xs },
+  shrink: { flexShrink: 1 },
+  empty: { paddingVertical: 0 },
   refresh: { marginVertical: -10, marginRight: -spacing.sm },
 });

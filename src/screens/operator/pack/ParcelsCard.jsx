@@ -4,7 +4,6 @@ import { formatQuantity } from '@shelfhand/domain/quantities.js';
 import Ellipsis from 'lucide-react-native/icons/ellipsis-vertical';
 import Plus from 'lucide-react-native/icons/plus';
 import { View } from 'react-native';
-import { Button } from '../../../components/Button.jsx';
 import { Card } from '../../../components/Card.jsx';
 import { Divider } from '../../../components/Divider.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
@@ -12,6 +11,7 @@ import { Row } from '../../../components/Row.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { Touchable } from '../../../components/Touchable.jsx';
 import { createStyles, radius, sizes, spacing } from '../../../theme/index.js';
+import { FlowLink } from '../frame/FlowLink.jsx';
 import { PrintLabelsButton } from '../PrintLabelsButton.jsx';
 
 function ParcelEditor({ flow, parcel, index }) {
@@ -61,18 +61,15 @@ export function ParcelsCard({ flow, parcels, onAddParcel }) {
       <View>
         <Divider />
         <Row wrap justify="space-between" style={styles.links}>
-          <Button
-            variant="link"
+          <FlowLink
             icon={Plus}
             label="Add parcel"
             disabled={parcels.length >= MAX_PARCELS}
             onPress={onAddParcel}
-            style={styles.link}
           />
           <PrintLabelsButton
             label="Print labels"
             request={{ kind: 'parcels', taskId: flow.task.id, parcelCount: parcels.length }}
-            style={styles.link}
           />
         </Row>
       </View>
@@ -97,7 +94,11 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.field,
   },
   missingWeight: { borderColor: colors.accent, backgroundColor: colors.warningTint },
-  options: { height: sizes.flowTouch, marginLeft: -spacing.sm, marginRight: -spacing.lg },
+  options: {
+    width: sizes.flowTouch,
+    height: sizes.flowTouch,
+    marginLeft: -spacing.sm,
+    marginRight: -spacing.lg,
+  },
   links: { marginHorizontal: -spacing.sm },
-  link: { minHeight: sizes.flowTouch },
 }));

@@ -14,6 +14,7 @@ import { QuantityRow } from '../frame/QuantityRow.jsx';
 import { ShortSheet } from '../frame/ShortSheet.jsx';
 import { SkipButton } from '../frame/SkipButton.jsx';
 import { StepPills } from '../frame/StepPills.jsx';
+import { StepText } from '../frame/StepText.jsx';
 import { useFlow } from '../frame/useFlow.js';
 import { OtherLines } from '../lines/OtherLines.jsx';
 import { RouteOverview } from '../lines/RouteOverview.jsx';
@@ -38,11 +39,11 @@ function PickedQuantity({ flow }) {
   return (
     <>
       <Row justify="space-between">
-        <Text variant="secondary">Picked</Text>
-        <Text variant="display">
+        <StepText variant="secondary">Picked</StepText>
+        <StepText variant="display">
           {formatQuantity(line.qtyDone)}
-          <Text variant="secondary"> {suffix}</Text>
-        </Text>
+          <StepText variant="secondary"> {suffix}</StepText>
+        </StepText>
       </Row>
       <ProgressBar value={line.qtyDone} total={line.qtyTarget} label="Picked" />
     </>

@@ -11,6 +11,7 @@ import { QuantityRow } from '../frame/QuantityRow.jsx';
 import { ShortSheet } from '../frame/ShortSheet.jsx';
 import { SkipButton } from '../frame/SkipButton.jsx';
 import { StepPills } from '../frame/StepPills.jsx';
+import { StepText } from '../frame/StepText.jsx';
 import { useFlow } from '../frame/useFlow.js';
 import { useIsCompact } from '../frame/useIsCompact.js';
 import { OtherLines } from '../lines/OtherLines.jsx';
@@ -54,9 +55,9 @@ function PutawayInstruction({ flow }) {
       code={location.code}
       blocker={lineBlocker}
     >
-      <Text variant="subtitle" numberOfLines={isCompact ? 1 : 2}>
+      <StepText variant="subtitle" numberOfLines={isCompact ? 1 : 2}>
         {item.name}
-      </Text>
+      </StepText>
       <QuantityStepper
         value={qtyToPlace}
         suffix={`of ${formatAmount(maxQty, item)}`}
@@ -65,7 +66,9 @@ function PutawayInstruction({ flow }) {
         onChange={qty => flow.setQuantity(line.id, qty)}
         onOpenKeypad={() => flow.openKeypad(line.id)}
       />
-      {!isCompact && <Text variant="secondary">Not all of it fits? Lower the quantity first.</Text>}
+      {!isCompact && (
+        <StepText variant="secondary">Not all of it fits? Lower the quantity first.</StepText>
+      )}
     </InstructionCard>
   );
 }

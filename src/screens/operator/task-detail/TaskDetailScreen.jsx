@@ -14,6 +14,7 @@ import { ConflictNotice } from '../../../components/sync/ConflictNotice.jsx';
 import { TaskTypeIcon } from '../../../components/TaskTypeIcon.jsx';
 import { Text } from '../../../components/Text.jsx';
 import { useDates } from '../../../hooks/useDates.js';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 import { useTask } from '../../../hooks/useTask.js';
 import { spacing } from '../../../theme/index.js';
 import { ParcelRow } from '../handover/ParcelRow.jsx';
@@ -37,10 +38,11 @@ const JOB_DESCRIPTIONS = {
 
 function TaskOverview({ task, progress }) {
   const dates = useDates();
+  const hasLargeText = useHasLargeText();
   return (
     <Card style={styles.overview}>
       <Row gap="md">
-        <TaskTypeIcon type={task.type} />
+        {!hasLargeText && <TaskTypeIcon type={task.type} />}
         <Text variant="subtitle" style={styles.description}>
           {JOB_DESCRIPTIONS[task.type]}
         </Text>

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { Button } from '../../../components/Button.jsx';
 import { EmptyState } from '../../../components/EmptyState.jsx';
-import { Footer } from '../../../components/Footer.jsx';
 import { Notice } from '../../../components/Notice.jsx';
 import { Screen } from '../../../components/Screen.jsx';
 import { Section } from '../../../components/Section.jsx';
@@ -14,6 +13,7 @@ import { useSyncStatus } from '../../../hooks/useSyncStatus.js';
 import { useTask } from '../../../hooks/useTask.js';
 import { useTaskActions } from '../../../hooks/useTaskActions.js';
 import { AssignedTaskCard } from '../AssignedTaskCard.jsx';
+import { GuardedFooter } from '../frame/GuardedFooter.jsx';
 import { ManifestButton } from '../handover/ManifestButton.jsx';
 import { PrintLabelsButton } from '../PrintLabelsButton.jsx';
 import { TaskHeader } from '../TaskHeader.jsx';
@@ -94,14 +94,14 @@ function TaskDone({ task, taskIds }) {
     <Screen
       header={<TaskHeader title={taskIds.length > 1 ? 'Handover' : formatTaskTitle(task)} />}
       footer={
-        <Footer>
+        <GuardedFooter>
           <Button
             label="My Tasks"
             variant={nextTask ? 'outline' : 'primary'}
             onPress={() => navigation.navigate('MyTasks')}
           />
           {nextTask && <Button label="Start next" onPress={() => openFlow(nextTask.id)} />}
-        </Footer>
+        </GuardedFooter>
       }
     >
       {conflicts
