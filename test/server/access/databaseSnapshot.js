@@ -3,7 +3,7 @@ import { runTransaction } from '../../../server/db/transaction.js';
 
 // What a refused request may write: counters, its stored answer, and the marks that it was seen.
 const BOOKKEEPING_TABLES = ['rate_limits', 'requests', 'sign_in_codes', 'passkey_challenges'];
-const BOOKKEEPING_COLUMNS = '{last_seen_at,last_action_uuid}';
+const BOOKKEEPING_COLUMNS = '{last_seen_at,last_action_uuid,revision}';
 
 async function listTables(db) {
   const { rows } = await db.execute(sql`
