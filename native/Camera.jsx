@@ -1,3 +1,4 @@
+import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { useEffect, useRef, useState } from 'react';
 import { Linking, Platform, StyleSheet } from 'react-native';
 import {
@@ -59,6 +60,9 @@ function CameraPreview({ isDecoding, isTorchOn, onFrame, onStatus }) {
   const cameraRef = useRef(null);
   const [runningDevice, setRunningDevice] = useState(null);
   const isPortrait = !['left', 'right'].includes(useOrientation('interface'));
+
+  // Scanning takes no touch, so the screen would otherwise lock in the middle of a task.
+  useKeepAwake();
 
   const output = useBarcodeScannerOutput({
     barcodeFormats: BARCODE_FORMATS,

@@ -24,6 +24,13 @@ async function openCamera(video, signal) {
   return track;
 }
 
+/** Scanning takes no touch, so the screen would otherwise lock in the middle of a task. */
+function holdWakeLock(signal) {
+  // A browser refuses the request in battery-saving mode.
+  const request = navigator.wakeLock?.request('screen').catch(() => null);
+  signal.addEventListener('abort', async () => (await request)?.release());
+}
+
 export function Camera(props) {
   const propsRef = useLatestRef(props);
   const videoRef = useRef(null);
@@ -57,6 +64,7 @@ export function Camera(props) {
       }
     }
 
+    holdWakeLock(signal);
     readFrames().catch(reportFault);
     return () => controller.abort();
   }, [propsRef]);

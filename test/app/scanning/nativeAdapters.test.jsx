@@ -1,3 +1,4 @@
+import { useKeepAwake } from '@sayem314/react-native-keep-awake';
 import { act, fireEvent, render, renderAsync, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import { Camera as VisionCamera, useCameraPermission } from 'react-native-vision-camera';
@@ -5,6 +6,7 @@ import { useBarcodeScannerOutput } from 'react-native-vision-camera-barcode-scan
 import { Camera } from '../../../native/Camera.jsx';
 import { KeyboardScanner } from '../../../native/KeyboardScanner.jsx';
 
+jest.mock('@sayem314/react-native-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('react-native-vision-camera-barcode-scanner', () => ({
   useBarcodeScannerOutput: jest.fn(),
 }));
@@ -24,6 +26,12 @@ describe('Camera', () => {
     useBarcodeScannerOutput.mockReturnValue({ currentResolution: { width: 1280, height: 720 } });
     return renderAsync(<Camera isDecoding isTorchOn onFrame={onFrame} onStatus={onStatus} />);
   }
+
+  test('keeps the screen awake', async () => {
+    useKeepAwake.mockClear();
+    await renderCamera();
+    expect(useKeepAwake).toHaveBeenCalled();
+  });
 
   test.each([
     ['android', { left: 260, right: 460, top: 610, bottom: 670 }],

@@ -18,6 +18,7 @@ jest.mock('@react-native-community/netinfo', () =>
 );
 jest.mock('@react-native-documents/picker', () => ({ types: {} }));
 jest.mock('@react-native-documents/viewer', () => ({}));
+jest.mock('@sayem314/react-native-keep-awake', () => ({ useKeepAwake: jest.fn() }));
 jest.mock('react-native-blob-util', () => ({}));
 jest.mock('react-native-get-random-values', () => ({}));
 jest.mock('react-native-haptic-feedback', () => ({ triggerPattern: jest.fn() }));
