@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 const DOUBLE_TAP_MS = 300;
 
 /**
- * Covers its parent just after mounting. A sheet's confirm button appears where the button that
- * opened the sheet was, so the second tap of a double tap would confirm unread.
+ * Covers a sheet just after it opens. The second tap of a double tap would otherwise press whatever
+ * appears under the finger, such as the button that confirms.
  */
 export function DoubleTapGuard() {
   const [isActive, setIsActive] = useState(true);
@@ -14,5 +14,11 @@ export function DoubleTapGuard() {
     return () => clearTimeout(timer);
   }, []);
   // A phone would otherwise flatten away a view that draws nothing.
-  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+  return isActive ? (
+    <View collapsable={false} style={[StyleSheet.absoluteFill, styles.guard]} />
+  ) : null;
 }
+
+const styles = StyleSheet.create({
+  guard: { zIndex: 2, userSelect: 'none' },
+});

@@ -5,6 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useDates } from '../hooks/useDates.js';
+import { useNow } from '../hooks/useNow.js';
 import {
   DAY_MS,
   fromWallTime,
@@ -119,6 +120,8 @@ function DueTimeSheet({ initialValue, onSelect, onClose }) {
 /** Chooses an instant in the warehouse's time zone. `value` is an ISO string, or null for none. */
 export function DueTimeField({ value, onChange, ...props }) {
   const { formatDateTime } = useDates();
+  const now = useNow();
+  const isPast = Boolean(value) && Date.parse(value) < now;
   const [isOpen, setIsOpen] = useState(false);
 
   function selectValue(nextValue) {
@@ -134,6 +137,7 @@ export function DueTimeField({ value, onChange, ...props }) {
         icon={Clock}
         text={value && formatDateTime(value)}
         placeholder="No due time"
+        hint={isPast && 'This time has already passed.'}
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

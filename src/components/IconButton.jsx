@@ -8,6 +8,7 @@ export function IconButton({
   label,
   color = 'text',
   variant = 'plain',
+  large = false,
   badgeCount,
   style,
   ...props
@@ -19,6 +20,7 @@ export function IconButton({
       {...props}
       style={[
         styles.button,
+        large && styles.large,
         variant === 'outline' && styles.outline,
         props.disabled && styles.disabled,
         style,
@@ -38,6 +40,7 @@ const useStyles = createStyles(colors => ({
     justifyContent: 'center',
     borderRadius: radius.pill,
   },
+  large: { width: sizes.flowTouch, height: sizes.flowTouch },
   outline: { borderWidth: 1, borderColor: colors.primary },
   disabled: { opacity: 0.4 },
   badge: { top: 3, left: 13 },

@@ -38,6 +38,7 @@ export function PageHeader({ title, bandLeft, bandRight, actions }) {
       <ContentColumn style={[styles.bar, isDetailPane && styles.paneBar]}>
         {!isDetailPane && (
           <IconButton
+            large
             icon={ArrowLeft}
             label="Back"
             color="onHeader"
@@ -75,7 +76,7 @@ const useStyles = createStyles(colors => ({
     minHeight: sizes.flowTouch,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingRight: spacing.xs,
   },
   paneBar: { paddingLeft: spacing.lg },
   fill: { flex: 1 },

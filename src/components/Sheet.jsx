@@ -96,7 +96,7 @@ function SheetPanel({
             >
               {title}
             </Text>
-            <IconButton icon={X} label="Close" color="muted" onPress={onClose} />
+            <IconButton large icon={X} label="Close" color="muted" onPress={onClose} />
           </View>
           {scroll ? (
             <ScrollView
@@ -113,11 +113,11 @@ function SheetPanel({
             <View style={styles.footer}>
               {notice}
               <ButtonRow>{footer}</ButtonRow>
-              <DoubleTapGuard />
             </View>
           ) : null}
         </Animated.View>
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <DoubleTapGuard />
       </View>
     </KeyboardAvoidingView>
   );
@@ -161,9 +161,8 @@ const useStyles = createStyles(colors => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    paddingTop: spacing.sm,
+    paddingTop: spacing.xs,
     paddingLeft: spacing.lg,
-    paddingRight: spacing.xs,
   },
   content: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: {

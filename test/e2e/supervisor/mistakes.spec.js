@@ -97,6 +97,28 @@ test('the return key moves to the next field', async ({ page, warehouse }) => {
   await expect(getField(page, 'SKU')).toBeFocused();
 });
 
+test('a due time in the past is pointed out', async ({ page, warehouse }) => {
+  await openMugOrder(page, warehouse);
+  await tapButton(page, 'Release');
+  await tapButton(page, /^Due:/);
+  await fillFields(page, { Time: '0000' });
+
+  await tapButton(page, 'Set time');
+
+  await expectText(page, 'This time has already passed.');
+});
+
+test('a barcode that was left empty follows a new SKU', async ({ page, warehouse }) => {
+  await warehouse.supervisor.patch(`/items/${warehouse.mug.id}`, { barcode: '' });
+  const path = await editMug(page, warehouse);
+  await fillFields(page, { SKU: 'MUG-2' });
+
+  await tapButton(page, 'Save');
+
+  await expectText(page, 'Stoneware mug saved');
+  expect(await warehouse.supervisor.get(path)).toMatchObject({ sku: 'MUG-2', barcode: 'MUG-2' });
+});
+
 test('reassigning warns that the task has been started', async ({ page, warehouse }) => {
   await startBowlPick(warehouse);
   await signIn(page, warehouse.supervisor);

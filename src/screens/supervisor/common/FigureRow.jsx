@@ -1,28 +1,20 @@
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import { LabelValue } from '../../../components/LabelValue.jsx';
 import { Row } from '../../../components/Row.jsx';
+import { useHasLargeText } from '../../../hooks/useHasLargeText.js';
 
-// Approximate character widths in a large LabelValue, at the default text size.
-const VALUE_CHARACTER_WIDTH = 14;
-const LABEL_CHARACTER_WIDTH = 6.5;
+const MAX_SHORT_VALUE_LENGTH = 6;
+const MIN_WIDTHS_BY_COLUMN_COUNT = { 2: '47%', 3: '30%', 4: '22%' };
 
-function estimateWidth({ label, value }) {
-  return Math.max(label.length * LABEL_CHARACTER_WIDTH, value.length * VALUE_CHARACTER_WIDTH);
-}
-
-/** Draws `figures`, each `{label, value, color?}`, in equal columns that wrap to fit the widest. */
+/** Draws `figures`, each `{label, value, color?}`, in one row, or in two columns if they are wide. */
 export function FigureRow({ figures }) {
-  const { fontScale } = useWindowDimensions();
-  const flexBasis = Math.max(...figures.map(estimateWidth)) * fontScale;
+  const hasLargeText = useHasLargeText();
+  const hasLongValue = figures.some(({ value }) => value.length > MAX_SHORT_VALUE_LENGTH);
+  const minWidth = MIN_WIDTHS_BY_COLUMN_COUNT[hasLargeText || hasLongValue ? 2 : figures.length];
   return (
     <Row wrap align="flex-start">
       {figures.map(figure => (
-        <LabelValue key={figure.label} large {...figure} style={[styles.figure, { flexBasis }]} />
+        <LabelValue key={figure.label} large {...figure} style={{ minWidth }} />
       ))}
     </Row>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { flexGrow: 1 },
-});

@@ -22,7 +22,7 @@ export function FormFooter({ control, note, warning, ...buttonProps }) {
           <FormError control={control} />
         </ContentColumn>
       )}
-      <Footer note={note}>
+      <Footer note={!errors.root?.server && note}>
         <Button loading={isSubmitting} {...buttonProps} />
       </Footer>
     </>

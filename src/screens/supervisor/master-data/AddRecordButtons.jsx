@@ -45,5 +45,5 @@ const styles = StyleSheet.create({
     bottom: spacing.lg,
     pointerEvents: 'box-none',
   },
-  button: { paddingHorizontal: 20, boxShadow: shadows.raised },
+  button: { paddingHorizontal: spacing.lg, boxShadow: shadows.raised },
 });
