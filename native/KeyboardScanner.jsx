@@ -48,7 +48,7 @@ export function KeyboardScanner({ onCode }) {
     const timer = setInterval(claimFocus, FOCUS_POLL_MS);
     return () => {
       clearInterval(timer);
-      reader.reset();
+      reader.discardBurst();
     };
   }, [reader]);
 

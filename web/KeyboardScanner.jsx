@@ -51,7 +51,7 @@ export function KeyboardScanner({ onCode }) {
     window.addEventListener('keydown', handleKeyDown, { capture: true });
     return () => {
       window.removeEventListener('keydown', handleKeyDown, { capture: true });
-      reader.reset();
+      reader.discardBurst();
     };
   }, [onCodeRef]);
 

@@ -30,7 +30,7 @@ export function createKeystrokeReader({ onCode, onBurstStart }) {
   let lastScanTime = -Infinity;
   let idleTimer;
 
-  function reset() {
+  function discardBurst() {
     clearTimeout(idleTimer);
     burst = null;
   }
@@ -38,7 +38,7 @@ export function createKeystrokeReader({ onCode, onBurstStart }) {
   // Handhelds are shipped without a suffix. Outside a field, silence ends their scan.
   function finishUnterminatedBurst() {
     const { text, startTime, lastTime } = burst;
-    reset();
+    discardBurst();
     const isFast = isScannerBurst(text.length, lastTime - startTime, FIELD_TIMING);
     if (isFast && text.length > SHORT_BURST_LENGTH) {
       onCode(text);
@@ -47,7 +47,7 @@ export function createKeystrokeReader({ onCode, onBurstStart }) {
 
   function readTerminator(time, timing) {
     const ended = burst;
-    reset();
+    discardBurst();
     if (ended && isScannerBurst(ended.text.length, time - ended.startTime, timing)) {
       lastScanTime = time;
       onCode(ended.text);
@@ -68,7 +68,7 @@ export function createKeystrokeReader({ onCode, onBurstStart }) {
   function readCharacter(character, time, isInField = false) {
     const timing = isInField ? FIELD_TIMING : SCREEN_TIMING;
     if (burst && time - burst.lastTime > timing.maxGapMs) {
-      reset();
+      discardBurst();
     }
     if (TERMINATORS.includes(character)) {
       return readTerminator(time, timing);
@@ -85,5 +85,5 @@ export function createKeystrokeReader({ onCode, onBurstStart }) {
     return !isInField;
   }
 
-  return { readCharacter, reset };
+  return { readCharacter, discardBurst };
 }

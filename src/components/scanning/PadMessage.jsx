@@ -20,7 +20,7 @@ export const PadMessage = memo(function PadMessageContent({
   return (
     <Container onPress={onPress} style={[StyleSheet.absoluteFill, styles.message]}>
       <Icon icon={icon} size={32} color={iconColor} />
-      <View style={styles.words}>
+      <View style={styles.textColumn}>
         <Text variant="strong" color="onSolid" maxFontSizeMultiplier={PAD_MAX_FONT_SCALE}>
           {title}
         </Text>
@@ -46,6 +46,6 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.md,
   },
-  words: { flexShrink: 1 },
+  textColumn: { flexShrink: 1 },
   link: { textDecorationLine: 'underline' },
 });

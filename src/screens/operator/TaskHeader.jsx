@@ -1,6 +1,6 @@
 import Flag from 'lucide-react-native/icons/flag';
 import { memo } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { IconButton } from '../../components/IconButton.jsx';
 import { PageHeader } from '../../components/PageHeader.jsx';
 import { OfflineBanner } from '../../components/sync/OfflineBanner.jsx';
@@ -13,14 +13,14 @@ const TITLE_CHARACTER_WIDTH = 11;
 const HeaderActions = memo(function HeaderActions({ onReportProblem }) {
   return (
     <>
-      <SyncIndicator style={styles.action} />
+      <SyncIndicator />
       {onReportProblem && (
         <IconButton
+          large
           icon={Flag}
           label="Report a problem"
           color="onHeader"
           onPress={onReportProblem}
-          style={styles.action}
         />
       )}
     </>
@@ -43,8 +43,4 @@ export const TaskHeader = memo(function TaskHeader({ title, onReportProblem, ...
       <OfflineBanner />
     </>
   );
-});
-
-const styles = StyleSheet.create({
-  action: { width: sizes.flowTouch, height: sizes.flowTouch },
 });

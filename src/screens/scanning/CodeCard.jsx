@@ -66,7 +66,7 @@ export function CodeCard({ answer }) {
     <Card>
       <Row gap="md" align="flex-start">
         <IconTile icon={icon} tone={tone} />
-        <View style={styles.words}>
+        <View style={styles.textColumn}>
           <Row justify="space-between" wrap>
             <Text variant="label">{label}</Text>
             {badge && <Badge {...badge} />}
@@ -87,5 +87,5 @@ export function CodeCard({ answer }) {
 }
 
 const styles = StyleSheet.create({
-  words: { flex: 1, gap: 2 },
+  textColumn: { flex: 1, gap: 2 },
 });

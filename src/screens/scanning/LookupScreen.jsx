@@ -7,9 +7,9 @@ import { Screen } from '../../components/Screen.jsx';
 import { SearchField } from '../../components/SearchField.jsx';
 import { LookupResult } from './LookupResult.jsx';
 
-export function LookupScreen() {
+export function LookupScreen({ route }) {
   const [text, setText] = useState('');
-  const [request, setRequest] = useState({ code: null, number: 0 });
+  const [request, setRequest] = useState({ code: route.params?.code ?? null, number: 0 });
 
   function lookUpCode(code) {
     setText('');

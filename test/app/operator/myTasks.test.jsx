@@ -144,3 +144,28 @@ describe('the done screen', () => {
     expect(await screen.findByText('Item frozen for counting.')).toBeOnTheScreen();
   });
 });
+
+describe('a scan outside a flow', () => {
+  test('is looked up from My Tasks', async () => {
+    const answer = { result: 'ok', kind: 'item', ...floor.mug, stock: [] };
+    floor.standIn.stubRoute('GET /lookup', () => ({ status: 200, body: answer }));
+    await floor.openApp();
+    floor.scanCodes('MUG');
+    expect(await screen.findByText('Blue mug')).toBeOnTheScreen();
+  });
+
+  test('is refused before the task is started', async () => {
+    addReceipt({ ref: 'PO-1' });
+    await floor.openApp();
+    await pressButton('Receive · PO-1');
+    floor.scanCodes('MUG');
+    expect(await screen.findByText('Not counted. Tap Start first.')).toBeOnTheScreen();
+    expect(floor.platform.sound.play).toHaveBeenLastCalledWith('bad');
+  });
+
+  test('is refused after the task is finished', async () => {
+    await finishReceipt();
+    floor.scanCodes('MUG');
+    expect(floor.platform.sound.play).toHaveBeenLastCalledWith('bad');
+  });
+});

@@ -60,11 +60,6 @@ export async function reportProblem(page, reason) {
   await submitReason(page, reason, 'Send report');
 }
 
-export async function reportShortPick(page, reason = 'Shelf empty') {
-  await tapButton(page, 'Short pick');
-  await submitReason(page, reason, 'Report short');
-}
-
 /** Accepts the location that a put-away has just refused. */
 export async function overrideLocation(page, reason = 'Location full') {
   await tapButton(page, 'Override');

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon.jsx';
 import { IconButton } from '../../../components/IconButton.jsx';
 import { Text } from '../../../components/Text.jsx';
-import { createStyles, radius, sizes, spacing } from '../../../theme/index.js';
+import { createStyles, radius, spacing } from '../../../theme/index.js';
 import { useIsCompact } from './useIsCompact.js';
 
 const TEXT_COLORS = { done: 'good', current: 'onPrimary', upcoming: 'muted' };
@@ -60,6 +60,7 @@ export function StepPills({ labels, current, onShowLines }) {
       </View>
       {isCompact && onShowLines && (
         <IconButton
+          large
           icon={ListIcon}
           label="All lines"
           color="info"
@@ -89,10 +90,5 @@ const useStyles = createStyles(colors => ({
   current: { backgroundColor: colors.primary },
   upcoming: { backgroundColor: colors.neutralTint },
   shrink: { flexShrink: 1 },
-  linesButton: {
-    width: sizes.flowTouch,
-    height: sizes.flowTouch,
-    marginVertical: -spacing.md,
-    marginRight: -spacing.lg,
-  },
+  linesButton: { marginVertical: -spacing.md, marginRight: -spacing.lg },
 }));

@@ -21,6 +21,7 @@ import { useNow } from '../../../hooks/useNow.js';
 import { spacing } from '../../../theme/index.js';
 import { AssignedTaskCard } from '../AssignedTaskCard.jsx';
 import { formatTaskTitle, isDueSoon } from '../taskText.js';
+import { useStrayScans } from '../useStrayScans.js';
 import { listTaskRows } from './taskRows.js';
 
 const TILES = {
@@ -98,10 +99,12 @@ function TaskRow({ row, nowMs }) {
 }
 
 function MyTasks({ work }) {
+  const navigation = useNavigation();
   const dates = useDates();
   const nowMs = useNow();
   const [filter, setFilter] = useState('toDo');
   const [isRefreshing, setIsRefreshing] = useState(false);
+  useStrayScans(({ code }) => navigation.navigate('Lookup', { code }));
   const isLoaded = !work.isLoading && !work.error;
   const tasksByFilter = {
     toDo: work.tasks,

@@ -41,6 +41,7 @@ function ParcelEditor({ flow, parcel, index }) {
         <Text variant="label">kg</Text>
       </Touchable>
       <IconButton
+        large
         icon={Ellipsis}
         label={`${name} options`}
         color="muted"
@@ -94,11 +95,6 @@ const useStyles = createStyles(colors => ({
     backgroundColor: colors.field,
   },
   missingWeight: { borderColor: colors.accent, backgroundColor: colors.warningTint },
-  options: {
-    width: sizes.flowTouch,
-    height: sizes.flowTouch,
-    marginLeft: -spacing.sm,
-    marginRight: -spacing.lg,
-  },
+  options: { marginLeft: -spacing.sm, marginRight: -spacing.lg },
   links: { marginHorizontal: -spacing.sm },
 }));

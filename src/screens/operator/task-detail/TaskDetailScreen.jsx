@@ -26,6 +26,7 @@ import { TaskHeader } from '../TaskHeader.jsx';
 import { formatTaskSize, formatTaskTitle } from '../taskText.js';
 import { TaskUnavailable } from '../TaskUnavailable.jsx';
 import { useOpenFlow } from '../useOpenFlow.js';
+import { useScanRefusal } from '../useStrayScans.js';
 
 const JOB_DESCRIPTIONS = {
   receive: 'Scan the delivery against its order.',
@@ -67,6 +68,8 @@ function TaskDetail({ task }) {
   const openFlow = useOpenFlow();
   const { progress, parcels, toteCode } = getPrompt(task);
   const startBlocker = findStartBlocker(task);
+  const startLabel = task.status === 'in_progress' ? 'Continue' : 'Start';
+  useScanRefusal(`Not counted. Tap ${startLabel} first.`);
   const rowProps = parcels
     ? {
         rows: parcels,
@@ -91,7 +94,7 @@ function TaskDetail({ task }) {
       footer={
         <Footer note={startBlocker}>
           <Button
-            label={task.status === 'in_progress' ? 'Continue' : 'Start'}
+            label={startLabel}
             disabled={Boolean(startBlocker)}
             onPress={() => openFlow(task.id)}
           />

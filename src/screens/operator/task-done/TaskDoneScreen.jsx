@@ -20,6 +20,7 @@ import { TaskHeader } from '../TaskHeader.jsx';
 import { formatTaskTitle } from '../taskText.js';
 import { TaskUnavailable } from '../TaskUnavailable.jsx';
 import { useOpenFlow } from '../useOpenFlow.js';
+import { useScanRefusal } from '../useStrayScans.js';
 import { SummaryCard } from './SummaryCard.jsx';
 import { chooseNextTask, summariseTasks } from './taskSummary.js';
 
@@ -85,6 +86,7 @@ function TaskDone({ task, taskIds }) {
   const openFlow = useOpenFlow();
   const { getTask } = useTaskActions();
   const { tasks, couriers, conflicts } = useMyWork();
+  useScanRefusal('Not counted. Start a task first.');
   const finishedTasks = taskIds.map(getTask).filter(candidate => candidate?.status === 'done');
   const nextTask = chooseNextTask(
     tasks.filter(({ id }) => !taskIds.includes(id)),
