@@ -8,6 +8,8 @@ import { Touchable } from './Touchable.jsx';
 const MAX_FONT_SCALE = 1.3;
 const MAX_LARGE_DIGITS = 2;
 const NARROW_WIDTH = 360;
+// The window width at which a one-word label such as "Unassigned" just fits its tile.
+const MIN_UNSCALED_WIDTH = 310;
 // A toggle button is "pressed" in a browser and "selected" on a phone.
 const TOGGLE_STATE_PROP = Platform.OS === 'web' ? 'aria-pressed' : 'aria-selected';
 
@@ -16,7 +18,9 @@ export function StatTile({ label, value, icon, color = 'info', selected = false,
   const colors = useColors();
   const valueText = String(value ?? '–');
   const Container = onPress ? Touchable : View;
-  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const { width } = useWindowDimensions();
+  const isNarrow = width < NARROW_WIDTH;
+  const maxLabelScale = Math.max(1, Math.min(MAX_FONT_SCALE, width / MIN_UNSCALED_WIDTH));
   const roleProps = onPress
     ? { onPress, [TOGGLE_STATE_PROP]: selected }
     : { role: 'group', accessible: true };
@@ -31,12 +35,7 @@ export function StatTile({ label, value, icon, color = 'info', selected = false,
           <Path d="M0 11C18 3 32 4 52 10S92 12 120 2V44H0z" fill={colors.cardWave} />
         </Svg>
       </View>
-      <Text
-        variant="caption"
-        weight="bold"
-        numberOfLines={2}
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
-      >
+      <Text variant="caption" weight="bold" numberOfLines={2} maxFontSizeMultiplier={maxLabelScale}>
         {label}
       </Text>
       <View style={styles.figures}>
