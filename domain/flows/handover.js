@@ -1,6 +1,6 @@
 // Handover: the operator scans every parcel of a shipment to the courier's driver and records who
 // took them. One task covers one shipment; a collection finishes several with one `handoverId`.
-import { getCodeKey, getScanKeys } from '../barcodes/codeKeys.js';
+import { getScanKeys } from '../barcodes/codeKeys.js';
 import {
   describeForeignParcel,
   describeParcelScannedTwice,
@@ -10,6 +10,7 @@ import {
 } from '../messages.js';
 import { moveCursor } from './lines.js';
 import { acceptAction, refuseAction } from './outcomes.js';
+import { findTaskCode } from './scans.js';
 
 /** Returns the unfinished handover task among `tasks` that has the parcel `rawScan`, if any. */
 export function findParcelTask(tasks, rawScan) {
@@ -18,7 +19,7 @@ export function findParcelTask(tasks, rawScan) {
     task =>
       task.type === 'handover' &&
       task.status !== 'done' &&
-      task.details.parcels.some(parcel => keys.includes(getCodeKey(parcel.label))),
+      keys.some(key => findTaskCode(task, key)?.kind === 'parcel'),
   );
 }
 

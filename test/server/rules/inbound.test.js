@@ -118,6 +118,14 @@ test('release names a missing storage location', async () => {
   await expect(releaseReceive(warehouse, [[mug, 1]])).rejects.toThrow('no active storage location');
 });
 
+test.each(['update movements set qty = 1', 'delete from movements'])(
+  'the ledger refuses "%s"',
+  async statement => {
+    await receiveGoods(warehouse, [[warehouse.mug, 2]]);
+    await expect(warehouse.server.db.$client.query(statement)).rejects.toThrow(/append-only/);
+  },
+);
+
 describe('the suggested shelf', () => {
   async function getSuggestion(item) {
     const { lines, locations } = await receiveGoods(warehouse, [[item, 1]]);
