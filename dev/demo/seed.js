@@ -81,7 +81,7 @@ function seedOpeningStock(db, actor, { itemIds, shelfIds }) {
   });
 }
 
-/** Builds a working warehouse through the running `server`, and an empty one beside it. */
+/** Builds a working warehouse through `server`, and an empty one. Returns the id of the first. */
 export async function seedDemoWarehouse(server) {
   await hideDraftWarehouses(server.db);
   const actor = await createEmptyWarehouse(server.db, DRAFT_NAME);
@@ -103,4 +103,5 @@ export async function seedDemoWarehouse(server) {
   await supervisor.patch('/warehouse', { name: 'North Depot' });
   await Promise.all(Object.values(people).map(person => person.post('/auth/sign-out')));
   await createEmptyWarehouse(server.db, 'South Annex');
+  return actor.warehouseId;
 }
