@@ -1,8 +1,7 @@
 import { and, eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { codes } from '../db/schema/index.js';
-import { HttpError } from '../http/errors.js';
-import { fetchPage } from '../http/paging.js';
+import { decodeCursor, encodeCursor, fetchPage } from '../http/paging.js';
 
 // The text form of a pg_snapshot: xmin, xmax and the transactions then in progress.
 const snapshotSchema = z.string().regex(/^\d{1,19}:\d{1,19}:[\d,]*$/);
@@ -17,18 +16,6 @@ const cursorSchema = z.object({
   until: snapshotSchema.optional(),
   page: z.string().optional(),
 });
-
-function encodeCursor(position) {
-  return Buffer.from(JSON.stringify(position)).toString('base64url');
-}
-
-function decodeCursor(cursor) {
-  try {
-    return cursorSchema.parse(JSON.parse(Buffer.from(cursor, 'base64url').toString()));
-  } catch {
-    throw new HttpError(400, 'invalid_input', 'cursor: not a value that this feed returned.');
-  }
-}
 
 function getXmax(snapshot) {
   return BigInt(snapshot.split(':')[1]);
@@ -45,7 +32,7 @@ function buildChangedSince(snapshot) {
 export async function listCodeChanges(db, actor, { cursor, limit }) {
   const { rows } = await db.execute(sql`select pg_current_snapshot()::text as snapshot`);
   const [{ snapshot }] = rows;
-  const position = cursor ? decodeCursor(cursor) : {};
+  const position = cursor ? decodeCursor(cursor, cursorSchema) : {};
   // A cursor from the future means that the database was restored from a backup.
   const isReset = getXmax(position.until ?? position.since ?? snapshot) > getXmax(snapshot);
   const { since, until = snapshot, page: pageCursor } = isReset ? {} : position;
