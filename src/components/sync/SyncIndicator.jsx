@@ -29,7 +29,7 @@ export const SyncIndicator = memo(function SyncIndicator({ showLabel = false }) 
       <Touchable
         aria-label={`Sync status: ${label}`}
         onPress={() => setIsSheetOpen(true)}
-        style={styles.button}
+        style={[styles.button, !showLabel && styles.large]}
       >
         {icon ? (
           <Icon icon={icon} color={color} />
@@ -57,4 +57,5 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: spacing.md,
   },
+  large: { width: sizes.flowTouch, height: sizes.flowTouch },
 });

@@ -3,7 +3,7 @@ import { ApiError } from '../../api/ApiError.js';
 import { splitIntoChunks } from './chunks.js';
 
 const MIN_BATCH_SIZE_AFTER_TIMEOUT = 20;
-const OUTCOMES_PER_DISPATCH = 20;
+const OUTCOMES_PER_DISPATCH = 10;
 const MAX_SOLO_REFUSALS = 3;
 const BAD_REQUEST_STATUSES = [400, 413, 422];
 const UNSENDABLE_MESSAGE = 'The phone could not send this action. Your supervisor has been told.';

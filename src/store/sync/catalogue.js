@@ -84,7 +84,7 @@ export function createCatalogue({ storage, warehouseId, request }) {
     await tryStorage(() => storage.setItem(cursorKey, cursor));
   }
 
-  async function clear() {
+  async function clearCatalogue() {
     await tryStorage(() => storage.removeMany([cursorKey, ...buckets.keys()]));
     buckets.clear();
     unsavedChanges.clear();
@@ -93,7 +93,7 @@ export function createCatalogue({ storage, warehouseId, request }) {
   async function pullPage() {
     const page = await request({ url: '/codes/changes', params: { cursor } }, 'changes');
     if (page.isReset) {
-      await clear();
+      await clearCatalogue();
     }
     page.changes.forEach(({ key, entry }) => unsavedChanges.set(key, entry));
     cursor = page.cursor;

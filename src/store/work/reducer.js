@@ -11,7 +11,13 @@ import {
   workReceived,
   workRestored,
 } from './events.js';
-import { buildTaskView, foldOutcomes, replayAction, stampFinishTime } from './replay.js';
+import {
+  buildTaskView,
+  foldOutcomes,
+  replayAction,
+  stampFinishTime,
+  updateTaskView,
+} from './replay.js';
 
 const MAX_FINISHED_TASKS = 100;
 const MAX_REJECTIONS = 1000;
@@ -99,8 +105,13 @@ function receiveWork(state, { work: { tasks: assignedTasks, doneToday, couriers,
   if (merged.serverTasks === state.serverTasks) {
     return merged;
   }
-  const tasks = mapById(Object.values(merged.serverTasks), task =>
-    task === state.serverTasks[task.id] ? state.tasks[task.id] : buildTaskView(task, state.queue),
+  const tasks = mapById(Object.values(merged.serverTasks), serverTask =>
+    updateTaskView({
+      view: state.tasks[serverTask.id],
+      previousServerTask: state.serverTasks[serverTask.id],
+      serverTask,
+      queue: state.queue,
+    }),
   );
   return { ...merged, tasks };
 }

@@ -1,6 +1,8 @@
 import { isDeviceRefusal, parseActionRequest } from '@shelfhand/domain/flows/requests.js';
 import { stepTask } from '@shelfhand/domain/flows/step.js';
 
+const STAMPED_FIELDS = ['asOf', 'lastActionUuid', 'startedAt'];
+
 /**
  * Returns the actions in `queue` that the server's copy `task` does not contain yet. An action
  * whose answer was lost is still queued although the server has applied it.
@@ -29,6 +31,24 @@ export function replayAction(task, pendingAction) {
 /** Returns the phone's view of a task: the server's copy with the queue stepped over it. */
 export function buildTaskView(serverTask, queue) {
   return listUnappliedActions(serverTask, queue).reduce(replayAction, serverTask);
+}
+
+/**
+ * Returns the view of `serverTask`, given the `view` of its `previousServerTask`. A refetch mostly
+ * confirms the folded outcomes and differs only in the fields that the server stamps. Alone they
+ * change no step, so the queue is not replayed, which would stall scans after a long time offline.
+ */
+export function updateTaskView({ view, previousServerTask, serverTask, queue }) {
+  if (!previousServerTask) {
+    return buildTaskView(serverTask, queue);
+  }
+  const changes = Object.entries(serverTask).filter(
+    ([field, value]) => value !== previousServerTask[field],
+  );
+  if (changes.some(([field]) => !STAMPED_FIELDS.includes(field))) {
+    return buildTaskView(serverTask, queue);
+  }
+  return changes.length > 0 ? { ...view, ...Object.fromEntries(changes) } : view;
 }
 
 /** Brings the server's copy up to date with the actions in `queue` that have an outcome. */
