@@ -23,6 +23,11 @@ async function openMugOrder(page, warehouse) {
   return `/sales-orders/${order.id}`;
 }
 
+async function clickAtPointer({ mouse }) {
+  await mouse.down();
+  await mouse.up();
+}
+
 async function editMug(page, warehouse) {
   await openFromMore(page, warehouse, 'Master Data');
   await tapCard(page, 'Stoneware mug');
@@ -35,10 +40,13 @@ test('a double tap on Approve does not also confirm', async ({ page, warehouse }
   await signInToTab(page, warehouse, 'Counts');
   await tapCard(page, count.ref);
   await getButton(page, 'Approve').hover();
-  // With timers paused, the two taps are simultaneous however slow the machine is.
+  // A paused clock keeps the taps 200 ms apart however slow the machine is.
   await page.clock.pauseAt(Date.now() + 10_000);
 
-  await getButton(page, 'Approve').dblclick();
+  await clickAtPointer(page);
+  await getSheet(page).waitFor();
+  await page.clock.runFor(200);
+  await clickAtPointer(page);
   await page.clock.resume();
   await tapButton(getSheet(page), 'Go back');
 
