@@ -5,6 +5,7 @@ import { test } from './fixtures.js';
 import { TOURS } from './tours.js';
 
 const MIN_TOUCH_SIZE = 48;
+const MIN_FLOW_TOUCH_SIZE = 56;
 
 test.use({ viewport: SMALL_PHONE_VIEWPORT });
 
@@ -15,7 +16,7 @@ async function expectStepInViewport(page) {
   }
 }
 
-function listSmallTargets(page) {
+function listSmallTargets(page, minTouchSize) {
   return page
     .getByRole('button')
     .or(page.getByRole('radio'))
@@ -24,7 +25,7 @@ function listSmallTargets(page) {
         elements
           .filter(element => Math.min(element.offsetWidth, element.offsetHeight) < minSize)
           .map(element => element.ariaLabel ?? element.textContent),
-      MIN_TOUCH_SIZE,
+      minTouchSize,
     );
 }
 
@@ -38,8 +39,11 @@ for (const [name, tour] of Object.entries(TOURS)) {
 
     async function checkScreen({ hasNotice = false } = {}) {
       await expectAccessible(page);
-      expect(await listSmallTargets(page)).toEqual([]);
-      if (!hasNotice && (await getSheet(page).count()) === 0) {
+      const hasSheet = (await getSheet(page).count()) > 0;
+      const isFlow = !hasSheet && (await page.getByTestId('scan-input').count()) > 0;
+      const minTouchSize = isFlow ? MIN_FLOW_TOUCH_SIZE : MIN_TOUCH_SIZE;
+      expect(await listSmallTargets(page, minTouchSize)).toEqual([]);
+      if (!hasNotice && !hasSheet) {
         await expectStepInViewport(page);
       }
     }

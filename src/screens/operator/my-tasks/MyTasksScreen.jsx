@@ -157,7 +157,7 @@ function MyTasks({ work }) {
             </>
           )
         }
-        empty={{ ...EMPTY_STATES[filter], style: styles.empty }}
+        empty={EMPTY_STATES[filter]}
         isLoading={work.isLoading}
         error={work.error}
         isRefreshing={isRefreshing}
@@ -178,6 +178,5 @@ const styles = StyleSheet.create({
   banner: { marginHorizontal: spacing.lg, marginTop: 6 },
   heading: { paddingTop: spacing.xs },
   shrink: { flexShrink: 1 },
-  empty: { paddingVertical: 0 },
   refresh: { marginVertical: -10, marginRight: -spacing.sm },
 });
