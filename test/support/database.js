@@ -38,8 +38,12 @@ async function withMaintenanceDatabase(work) {
   }
 }
 
-function dropDatabase(db, name) {
-  return db.execute(sql`drop database if exists ${sql.identifier(name)} with (force)`);
+/** WITH (FORCE) fails for a non-superuser while autovacuum is running in the database. */
+async function dropDatabase(db, name) {
+  await db.execute(sql`
+    select pg_terminate_backend(pid) from pg_stat_activity
+    where datname = ${name} and usename = current_user`);
+  await db.execute(sql`drop database if exists ${sql.identifier(name)}`);
 }
 
 /** Whether `name` is an outdated template, or a test database that a killed run left behind. */
