@@ -13,17 +13,13 @@ import {
   warehouses,
 } from '../db/schema/index.js';
 import { findAttentionByTaskId } from './attention.js';
-import { matchActiveTasks } from './conditions.js';
+import { matchActiveTasks, selectStartOfToday } from './conditions.js';
 
 // Bounds the cost of the right-first-time share, which every open board asks for on each change.
 const SCAN_SAMPLE_SIZE = 5000;
 
 function countWhere(condition) {
   return sql`count(*) filter (where ${condition})`.mapWith(Number);
-}
-
-function selectStartOfToday(timezone) {
-  return sql`date_trunc('day', now(), ${timezone})`;
 }
 
 async function countActiveTasks(db, warehouseId) {

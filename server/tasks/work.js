@@ -2,6 +2,7 @@
 import { and, desc, eq, gte, inArray, sql } from 'drizzle-orm';
 import { couriers, discrepancies, tasks } from '../db/schema/index.js';
 import { createForbiddenError } from '../http/errors.js';
+import { selectStartOfToday } from './conditions.js';
 import { hideSubmittedFigures } from './queries.js';
 import { loadTask, loadTasksWhere } from './snapshots.js';
 
@@ -15,7 +16,7 @@ function listDoneToday(db, { warehouseId, userId, timezone }) {
         eq(tasks.warehouseId, warehouseId),
         eq(tasks.assigneeId, userId),
         eq(tasks.status, 'done'),
-        gte(finishedAt, sql`date_trunc('day', now(), ${timezone})`),
+        gte(finishedAt, selectStartOfToday(timezone)),
       ),
     )
     .orderBy(desc(finishedAt));
